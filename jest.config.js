@@ -1,0 +1,44 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  '@shopify/flash-list',
+  '@noble',
+  'uuid',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.build'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.tsx'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/unit-setup.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
