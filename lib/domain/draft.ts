@@ -1,0 +1,163 @@
+import * as z from 'zod/mini';
+import { MAX_DEAL_CENTS, MAX_PRICE_CENTS } from './limits';
+import { amountText, readAmount, spreadTotal, type Notation } from './money';
+import { CONDITIONS, DEAL_TYPES, photoPathSchema, type Card, type DealType, type Direction } from './records';
+import type { DealView } from './show-view';
+import { canonical } from './versions';
+
+/** A card as typed. It may be incomplete or invalid. */
+const entrySchema = z.object({
+  id: z.string(),
+  direction: z.enum(['in', 'out']),
+  name: z.string(),
+  price: z.string(),
+  condition: z.enum(CONDITIONS),
+  gradingCompany: z.string(),
+  grade: z.string(),
+  notes: z.string(),
+  photoPath: z.optional(photoPathSchema),
+  wishlistItemId: z.optional(z.string()),
+});
+
+const termsSchema = z.object({
+  type: z.enum(DEAL_TYPES),
+  vendor: z.string(),
+  cash: z.string(),
+  cashDirection: z.enum(['paid', 'received']),
+  /** The haggled total, while it differs from the cards' own prices. */
+  total: z.optional(z.string()),
+  cards: z.array(entrySchema),
+});
+
+/** A deal being typed. It is stored, but never counts toward a cap. */
+export const draftSchema = z.extend(termsSchema, {
+  id: z.string(),
+  /** A new deal, a logged deal reopened, or one card of a logged deal. */
+  scope: z.enum(['new', 'deal', 'card']),
+  showId: z.string(),
+  dealId: z.string(),
+  /** The terms when the draft began. Only what differs from them is saved. */
+  original: termsSchema,
+  /** The card on the Card Form, and how it was when the form opened. */
+  open: z.optional(z.object({ entry: entrySchema, original: entrySchema })),
+});
+
+export type Entry = z.infer<typeof entrySchema>;
+export type Terms = z.infer<typeof termsSchema>;
+export type Draft = z.infer<typeof draftSchema>;
+
+export function blankEntry(id: string, direction: Direction): Entry {
+  return { id, direction, name: '', price: '', condition: 'raw', gradingCompany: '', grade: '', notes: '' };
+}
+
+/** The way a deal's first card goes. A trade starts with what is given. */
+export function usualDirection(type: DealType): Direction {
+  return type === 'buy' ? 'in' : 'out';
+}
+
+export function newDraft(dealId: string, showId: string, type: DealType, vendor = ''): Draft {
+  const original: Terms = { type, vendor, cash: '', cashDirection: 'paid', cards: [] };
+  return { id: dealId, scope: 'new', showId, dealId, ...original, original };
+}
+
+function entryOf(card: Card): Entry {
+  const {
+    id,
+    direction,
+    name,
+    condition,
+    gradingCompany = '',
+    grade = '',
+    notes = '',
+    photoPath,
+    wishlistItemId,
+  } = card;
+  const price = amountText(card.priceCents);
+  return { id, direction, name, price, condition, gradingCompany, grade, notes, photoPath, wishlistItemId };
+}
+
+/** Reopens a logged deal, or with `card`, just that card on the Card Form. */
+export function draftOf(id: string, { deal, cards }: DealView, card?: Card): Draft {
+  const cashCents = deal.tradeCashPaidCents - deal.tradeCashReceivedCents;
+  const original: Terms = {
+    type: deal.type,
+    vendor: deal.vendor,
+    cash: cashCents === 0 ? '' : amountText(Math.abs(cashCents)),
+    cashDirection: cashCents < 0 ? 'received' : 'paid',
+    cards: (card ? [card] : cards).map(entryOf),
+  };
+  const draft = { id, showId: deal.showId, dealId: deal.id, ...original, original };
+  return card ? openEntry({ ...draft, scope: 'card' }, entryOf(card)) : { ...draft, scope: 'deal' };
+}
+
+export function openEntry(draft: Draft, entry: Entry): Draft {
+  return { ...draft, open: { entry, original: entry } };
+}
+
+/** Only a graded card has a company and grade, and only a card coming in has a wishlist link. */
+function consistent(entry: Entry): Entry {
+  return {
+    ...entry,
+    ...(entry.condition !== 'graded' && { gradingCompany: '', grade: '' }),
+    ...(entry.direction === 'out' && { wishlistItemId: undefined }),
+  };
+}
+
+export function editEntry(draft: Draft, changes: Partial<Entry>): Draft {
+  return draft.open
+    ? { ...draft, open: { ...draft.open, entry: consistent({ ...draft.open.entry, ...changes }) } }
+    : draft;
+}
+
+/** Closes the Card Form and leaves the deal as it was. */
+export function dropEntry(draft: Draft): Draft {
+  return { ...draft, open: undefined };
+}
+
+/** Closes the Card Form and puts its card in the deal. */
+export function keepEntry(draft: Draft): Draft {
+  const entry = draft.open?.entry;
+  if (!entry) return draft;
+  const cards = draft.cards.some(({ id }) => id === entry.id)
+    ? draft.cards.map((card) => (card.id === entry.id ? entry : card))
+    : [...draft.cards, entry];
+  return { ...dropEntry(draft), cards };
+}
+
+/** A card's direction in a deal of some type. A trade keeps each card's own. */
+export function directed(entry: Entry, type: DealType): Entry {
+  return type === 'trade' ? entry : consistent({ ...entry, direction: usualDirection(type) });
+}
+
+/** What each card costs, with a haggled total spread over them. A price that cannot be read yet is 0. */
+export function pricesOf({ cards, total, type }: Terms, notation: Notation): number[] {
+  const own = cards.map(({ price }) => readAmount(price, MAX_PRICE_CENTS, notation).cents ?? 0);
+  const haggled =
+    total === undefined || type === 'trade' ? undefined : readAmount(total, MAX_DEAL_CENTS, notation).cents;
+  return haggled === undefined ? own : spreadTotal(haggled, own);
+}
+
+/** Writes the haggled total into the cards' prices, before the list of cards changes. */
+export function settleTotal(draft: Draft, notation: Notation): Draft {
+  if (draft.total === undefined) return draft;
+  const prices = pricesOf(draft, notation);
+  const cards = draft.cards.map((card, index) => ({ ...card, price: amountText(prices[index] ?? 0) }));
+  return { ...draft, cards, total: undefined };
+}
+
+export function entryChanged({ open }: Draft): boolean {
+  return open !== undefined && canonical(open.entry) !== canonical(open.original);
+}
+
+/** Whether discarding the draft would lose work. For a new deal, a vendor or type alone is not worth a question. */
+export function holdsWork(draft: Draft): boolean {
+  if (entryChanged(draft)) return true;
+  if (draft.scope === 'new') return draft.cards.length > 0 || draft.cash.trim() !== '';
+  const summary = ({ type, vendor, cash, cashDirection, total, cards }: Terms) =>
+    JSON.stringify([type, vendor, cash, cashDirection, total, cards.map(canonical)]);
+  return summary(draft) !== summary(draft.original);
+}
+
+export function photosOf({ cards, open }: Draft): string[] {
+  return [...cards, ...(open ? [open.entry] : [])].flatMap((entry) => entry.photoPath ?? []);
+}

@@ -1,0 +1,45 @@
+import type { Card } from './records';
+
+/** Grades from `best` down to 1. */
+function scale(best: number, step: number): string[] {
+  return Array.from({ length: (best - 1) / step + 1 }, (_, index) => String(best - index * step));
+}
+
+const HALVES = scale(10, 0.5);
+const HALVES_BUT_NINE_AND_A_HALF = HALVES.filter((grade) => grade !== '9.5');
+
+/** The grades each company awards, best first. Any other company or grade can be typed. */
+const GRADES = {
+  PSA: [...HALVES_BUT_NINE_AND_A_HALF, 'Authentic'],
+  BGS: ['10 Black', ...HALVES, 'Authentic'],
+  CGC: ['Pristine', ...HALVES, 'Authentic'],
+  SGC: ['Pristine', ...HALVES, 'Authentic'],
+  TAG: ['Pristine', ...HALVES_BUT_NINE_AND_A_HALF],
+  ACE: scale(10, 1),
+};
+
+export type Grader = keyof typeof GRADES;
+export const GRADERS = Object.keys(GRADES) as Grader[];
+
+/** The known grader that a typed company means, if any. */
+export function graderOf(company: string): Grader | undefined {
+  const name = company.trim().toUpperCase();
+  return name === 'BECKETT' ? 'BGS' : GRADERS.find((grader) => grader === name);
+}
+
+export function gradesOf(company: string): readonly string[] {
+  const grader = graderOf(company);
+  return grader ? GRADES[grader] : [];
+}
+
+/** On a change of company, a grade from the old scale is kept only if the new one has it too. Typed grades stay. */
+export function carryGrade(grade: string, from: string, to: Grader): string {
+  return gradesOf(from).includes(grade) && !GRADES[to].includes(grade) ? '' : grade;
+}
+
+export const CONDITION_LABELS = { raw: 'Raw', graded: 'Graded', sealed: 'Sealed', any: 'Any' } as const;
+
+/** "Raw", "Sealed" or "PSA 10". */
+export function describeCondition(card: Pick<Card, 'condition' | 'gradingCompany' | 'grade'>): string {
+  return card.condition === 'graded' ? `${card.gradingCompany} ${card.grade}` : CONDITION_LABELS[card.condition];
+}

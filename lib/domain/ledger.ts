@@ -1,0 +1,122 @@
+import { buildSet, KINDS, listOf, type Kind, type RecordOf, type RecordSet } from './records';
+import { lookUp, rewrite, valuesOf, type Shards } from './shards';
+import { supersedes } from './versions';
+
+/** The fields by which live records can be found. */
+const INDEXED = {
+  shows: ['status'],
+  capChanges: ['showId'],
+  deals: ['showId'],
+  cards: ['dealId', 'wishlistItemId', 'photoPath'],
+  wishlistFolders: [],
+  wishlistItems: [],
+  settings: [],
+} as const satisfies { [K in Kind]: readonly (keyof RecordOf[K])[] };
+
+interface Table<T> {
+  readonly byId: Shards<T>;
+  readonly byField: Readonly<Record<string, Shards<readonly T[]>>>;
+}
+
+/** The winning version of every record, deleted ones included. Immutable. */
+export type Ledger = { readonly [K in Kind]: Table<RecordOf[K]> };
+
+const EMPTY_TABLE = { byId: [], byField: {} };
+const NONE: readonly never[] = [];
+
+export const EMPTY_LEDGER: Ledger = {
+  shows: EMPTY_TABLE,
+  capChanges: EMPTY_TABLE,
+  deals: EMPTY_TABLE,
+  cards: EMPTY_TABLE,
+  wishlistFolders: EMPTY_TABLE,
+  wishlistItems: EMPTY_TABLE,
+  settings: EMPTY_TABLE,
+};
+
+export function find<K extends Kind>(ledger: Ledger, kind: K, id: string | undefined): RecordOf[K] | undefined {
+  return id === undefined ? undefined : lookUp(ledger[kind].byId, id);
+}
+
+export function findLive<K extends Kind>(ledger: Ledger, kind: K, id: string | undefined): RecordOf[K] | undefined {
+  const record = find(ledger, kind, id);
+  return record?.deleted ? undefined : record;
+}
+
+/** The live records with a value in an indexed field. The list keeps its identity until one of them changes. */
+export function where<K extends Kind>(
+  ledger: Ledger,
+  kind: K,
+  field: (typeof INDEXED)[K][number],
+  value: string,
+): readonly RecordOf[K][] {
+  return lookUp(ledger[kind].byField[field] ?? NONE, value) ?? NONE;
+}
+
+export function everyLive<K extends Kind>(ledger: Ledger, kind: K): RecordOf[K][] {
+  return valuesOf(ledger[kind].byId).filter((record) => !record.deleted);
+}
+
+export function everything(ledger: Ledger): RecordSet {
+  return buildSet((kind) => valuesOf(ledger[kind].byId));
+}
+
+/** The records of a set that merging it would take. */
+export function winners(ledger: Ledger, set: RecordSet): RecordSet {
+  return buildSet((kind) => listOf(set, kind).filter((record) => supersedes(record, find(ledger, kind, record.id))));
+}
+
+function indexWriter<T extends RecordOf[Kind]>(original: Shards<readonly T[]>, field: string) {
+  const index = rewrite(original);
+  const keyOf = (record: T | undefined) =>
+    record && !record.deleted ? (record[field as keyof T] as string | undefined) : undefined;
+
+  const writable = (key: string): T[] => {
+    const list = lookUp(index.shards, key);
+    if (list && list !== lookUp(original, key)) return list as T[];
+    const copy = list ? list.slice() : [];
+    index.set(key, copy);
+    return copy;
+  };
+
+  const replace = (previous: T | undefined, next: T) => {
+    const from = keyOf(previous);
+    const to = keyOf(next);
+    if (previous && from !== undefined) {
+      const list = writable(from);
+      list.splice(list.indexOf(previous), 1);
+    }
+    if (to !== undefined) writable(to).push(next);
+  };
+  return { field, shards: index.shards, replace };
+}
+
+function mergeTable<K extends Kind>(ledger: Ledger, kind: K, set: RecordSet): Table<RecordOf[K]> {
+  const table: Table<RecordOf[K]> = ledger[kind];
+  const records = listOf(set, kind);
+  if (records.length === 0) return table;
+
+  const byId = rewrite(table.byId);
+  const indexes = INDEXED[kind].map((field) => indexWriter(table.byField[field] ?? NONE, field));
+  let changed = false;
+  for (const record of records) {
+    const previous = lookUp(byId.shards, record.id);
+    if (!supersedes(record, previous)) continue;
+    changed = true;
+    byId.set(record.id, record);
+    for (const index of indexes) index.replace(previous, record);
+  }
+  if (!changed) return table;
+  return { byId: byId.shards, byField: Object.fromEntries(indexes.map(({ field, shards }) => [field, shards])) };
+}
+
+/**
+ * The only way a ledger changes: for edits, launch, sync and import alike.
+ * The order and repetition of sets make no difference to the result.
+ */
+export function merge(ledger: Ledger, set: RecordSet): Ledger {
+  return KINDS.reduce((merged, kind) => {
+    const table = mergeTable(merged, kind, set);
+    return table === merged[kind] ? merged : { ...merged, [kind]: table };
+  }, ledger);
+}

@@ -1,0 +1,86 @@
+import * as z from 'zod/mini';
+import { listingsOf, type Listing } from './catalogue';
+import { amountField } from './forms';
+import type { Ledger } from './ledger';
+import { MAX_PRICE_CENTS } from './limits';
+import type { Notation } from './money';
+import type { Condition, DealType } from './records';
+import { viewShows } from './show-view';
+import { compareText, spellingKey } from './text';
+import { wordMatcher } from './words';
+
+/** Company and vendor are spelling keys. Both ends of a range are included, and days are the show's. */
+export interface CardFilters {
+  type?: DealType;
+  condition?: Condition;
+  company?: string;
+  showId?: string;
+  vendor?: string;
+  minCents?: number;
+  maxCents?: number;
+  fromDay?: string;
+  toDay?: string;
+}
+
+/** Matching cards, latest show and newest card first. */
+export function searchCards(ledger: Ledger, query: string, filters: CardFilters): Listing[] {
+  const { type, condition, company, showId, vendor, minCents = 0, maxCents = Infinity, fromDay, toDay } = filters;
+  const matches = wordMatcher(query);
+  const found: Listing[] = [];
+  for (const view of viewShows(ledger)) {
+    const { id, date } = view.show;
+    if ((showId && id !== showId) || (fromDay && date < fromDay) || (toDay && date > toDay)) continue;
+    for (const listing of listingsOf(view)) {
+      const { card, deal } = listing;
+      if (
+        (!matches || matches(listing.text)) &&
+        (!type || deal.type === type) &&
+        (!condition || card.condition === condition) &&
+        (!vendor || listing.vendorKey === vendor) &&
+        (!company || (card.gradingCompany !== undefined && spellingKey(card.gradingCompany) === company)) &&
+        card.priceCents >= minCents &&
+        card.priceCents <= maxCents
+      ) {
+        found.push(listing);
+      }
+    }
+  }
+  return found;
+}
+
+export function countFilters({ minCents, maxCents, fromDay, toDay, ...single }: CardFilters): number {
+  return [...Object.values(single), minCents ?? maxCents, fromDay ?? toDay].filter((value) => value !== undefined)
+    .length;
+}
+
+function distinct(spellings: string[]) {
+  const labels = new Map([...new Set(spellings)].map((label) => [spellingKey(label), label]));
+  return Array.from(labels, ([value, label]) => ({ value, label })).sort((a, b) => compareText(a.value, b.value));
+}
+
+/** The vendors and grading companies that some card has. */
+export function filterChoices(ledger: Ledger) {
+  const shows = viewShows(ledger);
+  return {
+    vendors: distinct(shows.flatMap((view) => view.vendors.map((vendor) => vendor.name))),
+    companies: distinct(shows.flatMap((view) => listingsOf(view).flatMap(({ card }) => card.gradingCompany ?? []))),
+  };
+}
+
+export function rangeForm(notation: Notation) {
+  const price = amountField(MAX_PRICE_CENTS, notation, { value: undefined });
+  const day = z.pipe(
+    z.string(),
+    z.transform((text) => text || undefined),
+  );
+  return z.object({ minCents: price, maxCents: price, fromDay: day, toDay: day }).check(
+    z.refine(({ minCents = 0, maxCents = Infinity }) => minCents <= maxCents, {
+      path: ['maxCents'],
+      error: 'This is below the lowest price.',
+    }),
+    z.refine(({ fromDay, toDay }) => !fromDay || !toDay || fromDay <= toDay, {
+      path: ['toDay'],
+      error: 'This is before the first date.',
+    }),
+  );
+}

@@ -1,0 +1,133 @@
+import { everyLive, findLive, where, type Ledger } from './ledger';
+import type { CapChange, Card, Deal, Show } from './records';
+import { compareText, spellingKey } from './text';
+import { addTotals, dealTotals, remainingOf, type Totals } from './totals';
+
+export interface DealView extends Totals {
+  deal: Deal;
+  /** In the order they were entered. Never empty. */
+  cards: readonly Card[];
+  vendorKey: string;
+}
+
+export interface VendorGroup extends Totals {
+  key: string;
+  /** The first spelling used at the show. */
+  name: string;
+  /** Oldest first. */
+  deals: readonly DealView[];
+}
+
+/** Everything derived for one show. The dashboard, the receipt and History all read their totals here. */
+export interface ShowView extends Totals {
+  show: Show;
+  remainingCents: number | null;
+  capChanges: readonly CapChange[];
+  /** Oldest first. */
+  deals: readonly DealView[];
+  /** In the order first dealt with. */
+  vendors: readonly VendorGroup[];
+  cardCount: number;
+}
+
+/** A card with the deal and show it belongs to. */
+export interface PlacedCard {
+  card: Card;
+  deal: Deal;
+  show: Show;
+}
+
+const byCreation = (a: Card | Deal, b: Card | Deal) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
+/** Keeps a result beside its owner for as long as the inputs keep their identity. */
+function cacheBy<Owner extends object, Result>() {
+  const cache = new WeakMap<Owner, { inputs: readonly unknown[]; result: Result }>();
+  return (owner: Owner, inputs: readonly unknown[], derive: () => Result): Result => {
+    const kept = cache.get(owner);
+    if (kept?.inputs.length === inputs.length && kept.inputs.every((input, index) => input === inputs[index])) {
+      return kept.result;
+    }
+    const result = derive();
+    cache.set(owner, { inputs, result });
+    return result;
+  };
+}
+
+const cachedDeal = cacheBy<Deal, DealView>();
+const cachedShow = cacheBy<Show, ShowView>();
+const cachedShows = cacheBy<Ledger['shows'], ShowView[]>();
+
+/** A deal counts only while it has a live card. */
+export function viewDeal(ledger: Ledger, deal: Deal): DealView | undefined {
+  const cards = where(ledger, 'cards', 'dealId', deal.id);
+  if (cards.length === 0) return undefined;
+  return cachedDeal(deal, [cards], () => ({
+    deal,
+    cards: [...cards].sort(byCreation),
+    vendorKey: spellingKey(deal.vendor),
+    ...dealTotals(deal, cards),
+  }));
+}
+
+function groupByVendor(deals: readonly DealView[]): VendorGroup[] {
+  const groups = new Map<string, { name: string; deals: DealView[] }>();
+  for (const view of deals) {
+    const group = groups.get(view.vendorKey);
+    if (group) group.deals.push(view);
+    else groups.set(view.vendorKey, { name: view.deal.vendor, deals: [view] });
+  }
+  return Array.from(groups, ([key, group]) => ({ key, ...group, ...addTotals(group.deals) }));
+}
+
+export function viewShow(ledger: Ledger, show: Show): ShowView {
+  const capChanges = where(ledger, 'capChanges', 'showId', show.id);
+  const views = where(ledger, 'deals', 'showId', show.id).map((deal) => viewDeal(ledger, deal));
+  return cachedShow(show, [capChanges, ...views], () => {
+    const deals = views.filter((view) => view !== undefined).sort((a, b) => byCreation(a.deal, b.deal));
+    const totals = addTotals(deals);
+    return {
+      show,
+      ...totals,
+      remainingCents: remainingOf(show, totals.netCents),
+      capChanges: [...capChanges].sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id)),
+      deals,
+      vendors: groupByVendor(deals),
+      cardCount: deals.reduce((count, deal) => count + deal.cards.length, 0),
+    };
+  });
+}
+
+export function viewShowById(ledger: Ledger, showId: string | undefined): ShowView | undefined {
+  const show = findLive(ledger, 'shows', showId);
+  return show && viewShow(ledger, show);
+}
+
+const byLatestStart = (a: Show, b: Show) => compareText(b.startedAt, a.startedAt) || compareText(b.id, a.id);
+
+/** Every show, latest date first. */
+export function viewShows(ledger: Ledger): ShowView[] {
+  return cachedShows(ledger.shows, [ledger.capChanges, ledger.deals, ledger.cards], () =>
+    everyLive(ledger, 'shows')
+      .sort((a, b) => compareText(b.date, a.date) || byLatestStart(a, b))
+      .map((show) => viewShow(ledger, show)),
+  );
+}
+
+/** The current show first. There are others only when two phones each started one. */
+export function activeShows(ledger: Ledger): Show[] {
+  return [...where(ledger, 'shows', 'status', 'active')].sort(byLatestStart);
+}
+
+/** The vendor of the newest deal first. */
+export function latestVendors({ deals, vendors }: ShowView): VendorGroup[] {
+  const lastDeal = new Map(deals.map((deal, index) => [deal.vendorKey, index]));
+  return [...vendors].sort((a, b) => (lastDeal.get(b.key) ?? 0) - (lastDeal.get(a.key) ?? 0));
+}
+
+/** Nothing for a card that is deleted, or whose deal or show is deleted or has not arrived yet. */
+export function placeCard(ledger: Ledger, cardId: string | undefined): PlacedCard | undefined {
+  const card = findLive(ledger, 'cards', cardId);
+  const deal = findLive(ledger, 'deals', card?.dealId);
+  const show = findLive(ledger, 'shows', deal?.showId);
+  return card && deal && show && { card, deal, show };
+}

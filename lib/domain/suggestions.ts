@@ -1,0 +1,106 @@
+import { listingsOf } from './catalogue';
+import type { Entry } from './draft';
+import { CONDITION_LABELS, describeCondition } from './grades';
+import type { Ledger } from './ledger';
+import { amountText, formatMoney, type Notation } from './money';
+import { readOneLine } from './one-line';
+import type { WishlistItem } from './records';
+import { viewShows } from './show-view';
+import { viewWishes } from './wishlist';
+import { searchable, wordMatcher } from './words';
+
+export interface Suggestion {
+  key: string;
+  source: 'line' | 'wishlist' | 'history';
+  title: string;
+  detail: string;
+  /** What a tap sets on the form. */
+  fill: Partial<Entry>;
+}
+
+const MOST = 6;
+const MOST_WISHES = 3;
+
+export function wishFill({ id, name, condition }: WishlistItem): Partial<Entry> {
+  return { name, wishlistItemId: id, ...(condition !== 'any' && { condition }) };
+}
+
+function fromLine(typed: string, notation: Notation): Suggestion | undefined {
+  const line = readOneLine(typed, notation);
+  if (!line) return undefined;
+  const { name, grading, priceCents } = line;
+  const parts = [
+    grading && describeCondition({ condition: 'graded', ...grading }),
+    priceCents !== undefined && formatMoney(priceCents, notation.symbol),
+  ];
+  return {
+    key: 'line',
+    source: 'line',
+    title: name,
+    detail: parts.filter(Boolean).join(' · '),
+    fill: {
+      name,
+      ...(grading && { condition: 'graded', ...grading }),
+      ...(priceCents !== undefined && { price: amountText(priceCents) }),
+    },
+  };
+}
+
+type Matcher = (text: string) => boolean;
+
+function fromWishlist(ledger: Ledger, matches: Matcher, symbol: string): Suggestion[] {
+  return viewWishes(ledger)
+    .filter((wish) => !wish.fulfilledCardId && matches(searchable(wish.name)))
+    .slice(0, MOST_WISHES)
+    .map((wish) => ({
+      key: wish.id,
+      source: 'wishlist',
+      title: wish.name,
+      detail: `Wishlist · max ${formatMoney(wish.maxPriceCents, symbol)} · ${CONDITION_LABELS[wish.condition]}`,
+      fill: wishFill(wish),
+    }));
+}
+
+/** The latest of each distinct card. A card going out is matched only with cards that came in. */
+function fromHistory(ledger: Ledger, entry: Entry, matches: Matcher, symbol: string): Suggestion[] {
+  const found = new Map<string, Suggestion>();
+  for (const view of viewShows(ledger)) {
+    for (const listing of listingsOf(view)) {
+      const { card, deal, show } = listing;
+      if (!matches(listing.name) || card.id === entry.id) continue;
+      if (entry.direction === 'out' && card.direction === 'out') continue;
+      const key = `${listing.name} ${describeCondition(card)}`;
+      if (found.has(key)) continue;
+
+      const { name, condition, gradingCompany = '', grade = '' } = card;
+      const verb = { buy: 'Paid', sell: 'Sold for', trade: 'Traded at' }[deal.type];
+      const price = formatMoney(card.priceCents, symbol);
+      found.set(key, {
+        key,
+        source: 'history',
+        title: name,
+        detail: `${describeCondition(card)} · ${verb} ${price} · ${show.name}`,
+        fill: {
+          name,
+          condition,
+          gradingCompany,
+          grade,
+          // What was paid is no guess at a selling price, and a typed price is never replaced.
+          ...(entry.direction === 'in' && !entry.price.trim() && { price: amountText(card.priceCents) }),
+        },
+      });
+      if (found.size === MOST) return [...found.values()];
+    }
+  }
+  return [...found.values()];
+}
+
+/** What to offer for the name typed so far. A line that holds a grade or price gets that one reading alone. */
+export function suggestCards(ledger: Ledger, entry: Entry, notation: Notation): Suggestion[] {
+  const line = fromLine(entry.name, notation);
+  if (line) return [line];
+  const matches = wordMatcher(entry.name);
+  if (!matches) return [];
+  const wishes = entry.direction === 'in' ? fromWishlist(ledger, matches, notation.symbol) : [];
+  return [...wishes, ...fromHistory(ledger, entry, matches, notation.symbol)].slice(0, MOST);
+}

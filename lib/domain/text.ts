@@ -1,0 +1,36 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Characters as a reader counts them, so that an emoji is one. */
+export function characterCount(text: string): number {
+  return countGraphemes(text.trim());
+}
+
+/** The longest emoji has 15 code units. More per character is a pile of combining marks that could outgrow a stored value. */
+const MAX_UNITS_PER_CHARACTER = 16;
+
+export function fitsLength(text: string, max: number): boolean {
+  return text.length <= max || (text.length <= max * MAX_UNITS_PER_CHARACTER && characterCount(text) <= max);
+}
+
+export function singleSpaced(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Spellings that differ only in case or spacing share a key. */
+export function spellingKey(text: string): string {
+  return singleSpaced(text).normalize('NFC').toLowerCase();
+}
+
+/** "1 card", "2,000 cards". */
+export function counted(count: number, noun: string): string {
+  return `${groupDigits(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function groupDigits(whole: number): string {
+  return String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Orders by code unit, the same on every device. Stamps and days sort correctly this way. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
