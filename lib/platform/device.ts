@@ -1,0 +1,17 @@
+import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { v4 } from 'uuid';
+import { disk } from './disk';
+import { peers } from './peers';
+import { photoFiles } from './photo-files';
+import type { Device } from './types';
+
+export const device: Device = {
+  disk,
+  photos: photoFiles,
+  peers,
+  now: () => Date.now(),
+  // randomUUID is missing from browsers on plain http, where the web build must also run.
+  newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+  thousandsMark: getLocales()[0].digitGroupingSeparator ?? ',',
+};

@@ -1,0 +1,7 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+/** A phone that cannot vibrate still saves and still warns. */
+const buzz = (type: NotificationFeedbackType) => void notificationAsync(type).catch(() => {});
+
+export const feelSaved = () => buzz(NotificationFeedbackType.Success);
+export const feelWarning = () => buzz(NotificationFeedbackType.Warning);

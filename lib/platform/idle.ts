@@ -1,0 +1,14 @@
+const START_AFTER_MS = 200;
+const SLICE_MS = 6;
+
+/** Runs the steps a few milliseconds at a time, leaving room for taps. Returns a function that stops them. */
+export function inIdleTime(steps: Iterator<unknown>): () => void {
+  const slice = () => {
+    const until = performance.now() + SLICE_MS;
+    while (!steps.next().done) {
+      if (performance.now() > until) return void (timer = setTimeout(slice, SLICE_MS));
+    }
+  };
+  let timer = setTimeout(slice, START_AFTER_MS);
+  return () => clearTimeout(timer);
+}

@@ -1,0 +1,70 @@
+import { combineReducers, createAction, createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Draft } from '@/lib/domain/draft';
+import { EMPTY_LEDGER, merge, type Ledger } from '@/lib/domain/ledger';
+import type { RecordSet } from '@/lib/domain/records';
+
+export const recordsMerged = createAction<RecordSet>('ledger/merged');
+
+/** A plain reducer: the ledger is already immutable, and Immer would walk all of it to freeze it. */
+function ledger(state: Ledger = EMPTY_LEDGER, action: UnknownAction): Ledger {
+  return recordsMerged.match(action) ? merge(state, action.payload) : state;
+}
+
+const drafts = createSlice({
+  name: 'drafts',
+  initialState: {} as Record<string, Draft>,
+  reducers: {
+    draftSet: (state, { payload }: PayloadAction<Draft>) => void (state[payload.id] = payload),
+    draftRemoved: (state, { payload }: PayloadAction<string>) => void delete state[payload],
+  },
+});
+export const { draftSet, draftRemoved } = drafts.actions;
+
+export interface UndoOffer {
+  message: string;
+  prior: RecordSet;
+}
+
+const undo = createSlice({
+  name: 'undo',
+  initialState: null as UndoOffer | null,
+  reducers: { undoOffered: (_, { payload }: PayloadAction<UndoOffer | null>) => payload },
+});
+export const { undoOffered } = undo.actions;
+
+export interface StorageState {
+  phase: 'opening' | 'open' | 'failed';
+  /** Stored values that could not be read. They are kept as they are. */
+  unreadable: number;
+  damageSeen: boolean;
+  writeFailing: boolean;
+  importing: boolean;
+  /** Rises when photos arrive, so that placeholders look again. */
+  photoArrivals: number;
+}
+
+const storage = createSlice({
+  name: 'storage',
+  initialState: {
+    phase: 'opening',
+    unreadable: 0,
+    damageSeen: false,
+    writeFailing: false,
+    importing: false,
+    photoArrivals: 0,
+  } as StorageState,
+  reducers: {
+    storageChanged: (state, { payload }: PayloadAction<Partial<StorageState>>) => ({ ...state, ...payload }),
+    photosArrived: (state) => void (state.photoArrivals += 1),
+  },
+});
+export const { storageChanged, photosArrived } = storage.actions;
+
+export const rootReducer = combineReducers({
+  ledger,
+  drafts: drafts.reducer,
+  undo: undo.reducer,
+  storage: storage.reducer,
+});
+
+export type State = ReturnType<typeof rootReducer>;

@@ -1,0 +1,31 @@
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Device } from '@/lib/platform/types';
+import { rootReducer, storageChanged, type State } from './slices';
+import { createWriteQueue, type WriteQueue } from './write-queue';
+
+export interface Services extends Device {
+  queue: WriteQueue;
+}
+
+export type Thunk<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;
+
+export function createStore(device: Device) {
+  const queue = createWriteQueue(device.disk, (writeFailing): void => {
+    store.dispatch(storageChanged({ writeFailing }));
+  });
+  const store = configureStore({
+    reducer: rootReducer,
+    devTools: false,
+    // Both checks walk the whole state on every action, and the ledger holds Maps.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: { ...device, queue } }, immutableCheck: false, serializableCheck: false }),
+  });
+  return store;
+}
+
+export type Store = ReturnType<typeof createStore>;
+
+export const retryWrites =
+  (): Thunk =>
+  (_dispatch, _getState, { queue }) =>
+    queue.retry();
