@@ -1,0 +1,67 @@
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Provider } from 'react-redux';
+import { DialogHost } from '@/components/ui/Dialog';
+import { KeyboardRoot } from '@/components/ui/keyboard';
+import { fontFiles } from '@/constants/fonts';
+import { colour, size } from '@/constants/theme';
+import { device } from '@/lib/platform/device';
+import { useAppSelector } from '@/lib/store/hooks';
+import { createStore } from '@/lib/store/store';
+import { CrashBoundary, CrashScreen } from './CrashBoundary';
+import { useLaunch } from './use-launch';
+import { useUndoTimer } from './use-undo-timer';
+
+void preventAutoHideAsync();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colour.page, primary: colour.accent } };
+
+function Pages() {
+  const retry = useLaunch();
+  useUndoTimer();
+  const phase = useAppSelector((state) => state.storage.phase);
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  // A browser swaps fonts in by itself. A phone must have them before the first text.
+  const ready = phase !== 'opening' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (phase === 'failed') return <CrashScreen title="Your data could not be opened" onRetry={retry} />;
+  return (
+    <CrashBoundary>
+      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+    </CrashBoundary>
+  );
+}
+
+export function AppShell() {
+  const [store] = useState(() => createStore(device));
+  return (
+    <Provider store={store}>
+      <ThemeProvider value={THEME}>
+        <KeyboardRoot>
+          <StatusBar style="light" />
+          <View style={styles.window}>
+            <View style={styles.column}>
+              <DialogHost>
+                <Pages />
+              </DialogHost>
+            </View>
+          </View>
+        </KeyboardRoot>
+      </ThemeProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colour.page },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+});

@@ -1,0 +1,46 @@
+import { Component, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+/** It never offers to clear data: the fault is in the app, and the records are the user's only copy. */
+export function CrashScreen({
+  title,
+  onRetry,
+  children,
+}: {
+  title: string;
+  onRetry: () => void;
+  children?: ReactNode;
+}) {
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="warning-outline"
+          title={title}
+          help="Nothing has been erased. If trying again does not help, restart the app."
+        >
+          <Button label="Try again" kind="main" onPress={onRetry} />
+          {children}
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return <CrashScreen title="Something went wrong" onRetry={() => this.setState({ crashed: false })} />;
+  }
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, content: { flexGrow: 1 } });

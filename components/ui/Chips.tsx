@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colour, radius, space } from '@/constants/theme';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+export function Chip({ label, tint, selected, ...rest }: TapProps & { label: string; tint?: string }) {
+  return (
+    <Tap selected={selected} style={[styles.chip, selected && styles.selected]} {...rest}>
+      <Text variant="strong" tint={selected ? undefined : tint} numberOfLines={1}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+export function ChipWrap({ children }: { children: ReactNode }) {
+  return <View style={styles.wrap}>{children}</View>;
+}
+
+/** One line that scrolls sideways, from edge to edge of the page. */
+export function Strip({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: 280,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colour.line,
+    backgroundColor: colour.panel,
+  },
+  selected: { backgroundColor: colour.filled, borderColor: colour.filled },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  stripContent: { gap: space.small, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { Fill, Row } from './Layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  detail?: ReactNode;
+  lead?: ReactNode;
+  amount?: string;
+  amountTint?: string;
+  /** A short line under the amount. */
+  amountNote?: string;
+  onPress: () => void;
+  /** A button of its own at the end of the row. */
+  action?: ReactNode;
+}
+
+export function ListRow({ title, detail, lead, amount, amountTint, amountNote, onPress, action }: Props) {
+  return (
+    <Row>
+      <Tap onPress={onPress} style={styles.row}>
+        {lead}
+        <Fill style={styles.lines}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail && (
+            <Text variant="note" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
+        </Fill>
+        {amount !== undefined && (
+          <View style={styles.figures}>
+            <Text variant="amount" tint={amountTint}>
+              {amount}
+            </Text>
+            {amountNote && <Text variant="note">{amountNote}</Text>}
+          </View>
+        )}
+      </Tap>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.medium, paddingVertical: 6 },
+  lines: { gap: space.hair },
+  figures: { maxWidth: '50%', alignItems: 'flex-end', gap: space.hair },
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colour, radius, size, space } from '@/constants/theme';
+import { IconButton } from './Button';
+import { isSecondTap } from './double-tap';
+import { KeyboardShrink } from './keyboard';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** For a question, whose buttons already include a way out. */
+  hideClose?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Rises from the bottom, where a thumb can reach it. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, hideClose, footer, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardShrink style={[styles.scrim, { paddingTop: insets.top + space.large }]}>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.gutter }]}>
+          <View style={styles.handle} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Row>
+              <Text variant="headline" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              {!hideClose && <IconButton label="Close" icon="close" tint={colour.secondary} onPress={onClose} />}
+            </Row>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={styles.outside}
+          onPress={({ nativeEvent }) =>
+            isSecondTap({ control: title, x: nativeEvent.pageX, y: nativeEvent.pageY }) || onClose()
+          }
+        />
+      </KeyboardShrink>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colour.scrim },
+  outside: { ...StyleSheet.absoluteFill },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colour.line,
+    backgroundColor: colour.panel,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    margin: space.medium,
+    borderRadius: 2,
+    backgroundColor: colour.line,
+  },
+  content: { gap: space.medium, paddingHorizontal: space.gutter },
+  title: { flex: 1 },
+  footer: { gap: space.small, paddingHorizontal: space.gutter, paddingTop: space.gutter },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/theme';
+
+export function KeyboardRoot({ children }: { children: ReactNode }) {
+  return <KeyboardProvider>{children}</KeyboardProvider>;
+}
+
+/** Keeps the focused field clear of the keyboard and of the dock that rides on it. */
+export function KeyboardScroll({ dockHeight, ...rest }: ScrollViewProps & { dockHeight: number }) {
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardAwareScrollView bottomOffset={Math.max(0, dockHeight - bottom) + space.large} {...rest} />;
+}
+
+/** Rides on the keyboard. Its padding for the home bar slides behind the keys. */
+export function KeyboardDock(props: ViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }} {...props} />;
+}
+
+/** Shrinks to the space above the keyboard. */
+export function KeyboardShrink(props: ViewProps) {
+  return <KeyboardAvoidingView behavior="padding" {...props} />;
+}
