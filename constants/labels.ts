@@ -1,5 +1,5 @@
 import { CONDITION_LABELS } from '@/lib/domain/grades';
-import { CONDITIONS, DEAL_TYPES, WANTED_CONDITIONS } from '@/lib/domain/records';
+import { CONDITIONS, DEAL_TYPES, WANTED_CONDITIONS, type Card, type Deal } from '@/lib/domain/records';
 
 export const DEAL_LABELS = { buy: 'Buy', sell: 'Sell', trade: 'Trade' } as const;
 
@@ -16,3 +16,7 @@ export const DIRECTION_OPTIONS = [
   { value: 'out', label: 'I give' },
   { value: 'in', label: 'I get' },
 ] as const;
+
+export function describeMove({ type }: Deal, { direction }: Card): string {
+  return { buy: 'Bought', sell: 'Sold', trade: direction === 'in' ? 'Got in trade' : 'Gave in trade' }[type];
+}

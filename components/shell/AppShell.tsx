@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
+import { FiltersHost } from '@/components/cards/FiltersHost';
 import { DialogHost } from '@/components/ui/Dialog';
 import { KeyboardRoot } from '@/components/ui/keyboard';
 import { fontFiles } from '@/constants/fonts';
@@ -14,6 +15,7 @@ import { useAppSelector } from '@/lib/store/hooks';
 import { createStore } from '@/lib/store/store';
 import { CrashBoundary, CrashScreen } from './CrashBoundary';
 import { useLaunch } from './use-launch';
+import { useSync } from './use-sync';
 import { useUndoTimer } from './use-undo-timer';
 
 void preventAutoHideAsync();
@@ -23,6 +25,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colour.
 function Pages() {
   const retry = useLaunch();
   useUndoTimer();
+  useSync();
   const phase = useAppSelector((state) => state.storage.phase);
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // A browser swaps fonts in by itself. A phone must have them before the first text.
@@ -51,7 +54,9 @@ export function AppShell() {
           <View style={styles.window}>
             <View style={styles.column}>
               <DialogHost>
-                <Pages />
+                <FiltersHost>
+                  <Pages />
+                </FiltersHost>
               </DialogHost>
             </View>
           </View>

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { ExportButton } from '@/components/settings/ExportButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 
@@ -39,7 +40,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    return <CrashScreen title="Something went wrong" onRetry={() => this.setState({ crashed: false })} />;
+    return (
+      <CrashScreen title="Something went wrong" onRetry={() => this.setState({ crashed: false })}>
+        <ExportButton />
+      </CrashScreen>
+    );
   }
 }
 

@@ -9,11 +9,12 @@ interface Props extends TapProps {
   label: string;
   kind?: 'main' | 'plain' | 'quiet' | 'danger';
   icon?: IconName;
+  tint?: string;
 }
 
 const TINTS = { main: colour.ink, plain: colour.ink, quiet: colour.accent, danger: colour.bad };
 
-export function Button({ label, kind = 'plain', icon, style, ...rest }: Props) {
+export function Button({ label, kind = 'plain', icon, tint = TINTS[kind], style, ...rest }: Props) {
   return (
     <Tap aria-label={icon && label} style={[styles.button, styles[kind], style]} {...rest}>
       {kind === 'main' && (
@@ -24,8 +25,8 @@ export function Button({ label, kind = 'plain', icon, style, ...rest }: Props) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {icon && <Icon name={icon} size={20} tint={TINTS[kind]} />}
-      <Text variant={kind === 'quiet' ? 'strong' : 'action'} tint={TINTS[kind]} centred style={styles.label}>
+      {icon && <Icon name={icon} size={20} tint={tint} />}
+      <Text variant={kind === 'quiet' ? 'strong' : 'action'} tint={tint} centred style={styles.label}>
         {label}
       </Text>
     </Tap>

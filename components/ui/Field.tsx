@@ -80,7 +80,7 @@ export function AmountField({ large, ...field }: FieldProps & { large?: boolean 
   return (
     <Field
       inputMode="decimal"
-      enterKeyHint="done"
+      enterKeyHint={field.onNext ? 'next' : 'done'}
       selectTextOnFocus
       lead={
         <Text aria-hidden style={text} tint={colour.secondary}>

@@ -6,7 +6,7 @@ import { checkForm, type Checked } from '@/lib/domain/forms';
 /** Shows a form's problems from the first attempt to save, each until it is fixed. */
 export function useProblems<T>({ values, problems }: Checked<T>, shownFromStart = false) {
   const [attempted, setAttempted] = useState(false);
-  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const [inputs] = useState(() => new Map<string, TextInput>());
   const problemOf = (name: string) => (attempted || shownFromStart ? problems[name] : undefined);
   const focus = (name: string) => inputs.get(name)?.focus();
 
@@ -16,7 +16,7 @@ export function useProblems<T>({ values, problems }: Checked<T>, shownFromStart 
     /** The props that tie a field to its problem. */
     field: (name: string) => ({
       problem: problemOf(name),
-      ref: (input: TextInput | null) => void inputs.set(name, input),
+      ref: (input: TextInput | null) => void (input && inputs.set(name, input)),
     }),
     /** The valid values. Otherwise the first problem is focused and announced. */
     attempt(): T | undefined {
@@ -54,3 +54,8 @@ export function useForm<Typed extends object, T>(initial: Typed, rules: (typed: 
     }),
   };
 }
+
+export type TextForm<Name extends string> = Pick<
+  ReturnType<typeof useForm<Record<Name, string>, unknown>>,
+  'text' | 'focus'
+>;

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { directed, keepEntry, pricesOf, type Draft, type Entry } from './draft';
+import { directed, leaveCardForm, pricesOf, type Draft, type Entry } from './draft';
 import { amountField, cardForm, checkForm, vendorField } from './forms';
 import { MAX_DEAL_CENTS, MAX_PRICE_CENTS } from './limits';
 import { formatMoney, type Notation } from './money';
@@ -11,7 +11,7 @@ export function checkEntry(entry: Entry, type: DealType, notation: Notation) {
 
 /** Checks the fields of New Deal, with the card on the Card Form counted in. */
 export function checkDeal(typed: Draft, notation: Notation) {
-  const draft = keepEntry(typed);
+  const draft = leaveCardForm(typed);
   const amount = amountField(MAX_DEAL_CENTS, notation, { value: 0 });
   const unfinished = draft.cards.find((card) => !checkEntry(directed(card, draft.type), draft.type, notation).values);
   const tooDear = pricesOf(draft, notation).some((cents) => cents > MAX_PRICE_CENTS);
@@ -19,7 +19,7 @@ export function checkDeal(typed: Draft, notation: Notation) {
     vendor: vendorField,
     cards: z.array(z.unknown()).check(
       z.minLength(1, 'Add at least one card.'),
-      z.refine(() => !unfinished, `“${unfinished?.name}” needs a valid price. Tap it to fix it.`),
+      z.refine(() => !unfinished, `“${unfinished?.name}” is not finished. Tap it to complete it.`),
     ),
     total: amount.check(
       z.refine(() => !tooDear, `This puts a card above ${formatMoney(MAX_PRICE_CENTS, notation.symbol)}.`),

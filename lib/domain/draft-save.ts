@@ -1,4 +1,4 @@
-import { directed, keepEntry, pricesOf, type Draft, type Terms } from './draft';
+import { directed, leaveCardForm, pricesOf, type Draft, type Terms } from './draft';
 import { after } from './edits';
 import { find, findLive, merge, where, type Ledger } from './ledger';
 import { MAX_DEAL_CENTS } from './limits';
@@ -59,7 +59,7 @@ function difference<T extends Record<string, unknown>>(values: T, original: T | 
  * Amounts that cannot be read count as 0, which serves the live figures; check the draft before saving it.
  */
 export function draftRecords(ledger: Ledger, view: ShowView, typed: Draft, notation: Notation, now: number): RecordSet {
-  const draft = keepEntry(typed);
+  const draft = leaveCardForm(typed);
   const { dealId, showId } = draft;
   const base = { updatedAt: stampOf(now), deleted: false };
 

@@ -145,6 +145,27 @@ export function settleTotal(draft: Draft, notation: Notation): Draft {
   return { ...draft, cards, total: undefined };
 }
 
+export function reopenEntry(draft: Draft, id: string, notation: Notation): Draft {
+  const settled = settleTotal(draft, notation);
+  const entry = settled.cards.find((card) => card.id === id);
+  return entry ? openEntry(settled, directed(entry, draft.type)) : draft;
+}
+
+export function removeEntry(draft: Draft, id: string, notation: Notation): Draft {
+  const settled = settleTotal(draft, notation);
+  return { ...settled, cards: settled.cards.filter((card) => card.id !== id) };
+}
+
+/** Whether the Card Form holds a new card that nothing has been put into. */
+export function entryBlank(draft: Draft): boolean {
+  return draft.open?.entry.name === '' && !entryChanged(draft);
+}
+
+/** The deal as New Deal shows it. A card left on the Card Form joins it, unless it is blank. */
+export function leaveCardForm(draft: Draft): Draft {
+  return entryBlank(draft) ? dropEntry(draft) : keepEntry(draft);
+}
+
 export function entryChanged({ open }: Draft): boolean {
   return open !== undefined && canonical(open.entry) !== canonical(open.original);
 }

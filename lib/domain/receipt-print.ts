@@ -4,8 +4,8 @@ import type { ReceiptLine } from './receipt';
 export const PRINT_COLUMNS = 40;
 export const TAG_COLUMNS = 6;
 
-/** Taller captures come out blank on phones. This many rows, with margins and a page number, stay under 4,000 px. */
-export const ROWS_PER_PAGE = 56;
+/** Taller captures come out blank on phones. This many rows, with margins and a page number, stay under 4,000 px at 4× density. */
+export const ROWS_PER_PAGE = 52;
 
 /** The totals and verdict, which stay together on the last page. */
 const CLOSING_ROWS = 7;

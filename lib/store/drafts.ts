@@ -11,8 +11,8 @@ import {
   type Draft,
   type Entry,
 } from '@/lib/domain/draft';
-import { checkDeal, checkEntry } from '@/lib/domain/draft-check';
-import { draftRecords } from '@/lib/domain/draft-save';
+import { checkDeal } from '@/lib/domain/draft-check';
+import { draftEffect, draftRecords, type Effect } from '@/lib/domain/draft-save';
 import { findLive } from '@/lib/domain/ledger';
 import type { Notation } from '@/lib/domain/money';
 import type { Card, Deal, DealType, Direction } from '@/lib/domain/records';
@@ -120,6 +120,13 @@ export const attachPhoto =
     await dispatch(releasePhotos([photoPath]));
   };
 
+export const effectOfDraft =
+  (id: string): Thunk<Effect | undefined> =>
+  (dispatch, getState) => {
+    const draft = draftById(getState(), id);
+    return draft && draftEffect(getState().ledger, draft, dispatch(readNotation()));
+  };
+
 const NEW_DEAL_MESSAGES = { buy: 'Buy logged', sell: 'Sale logged', trade: 'Trade logged' };
 
 /** Saves the whole deal as one change. A draft that is invalid, or already saved, changes nothing. */
@@ -130,7 +137,6 @@ export const saveDraft =
     const view = viewShowById(getState().ledger, draft?.showId);
     const notation = dispatch(readNotation());
     if (!draft || !view || !checkDeal(draft, notation).values) return false;
-    if (draft.open && !checkEntry(draft.open.entry, draft.type, notation).values) return false;
 
     const message = { new: NEW_DEAL_MESSAGES[draft.type], deal: 'Deal updated', card: 'Card updated' }[draft.scope];
     dispatch(change((ledger, { now }) => draftRecords(ledger, view, draft, notation, now), message));

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { Photo } from '@/components/photo/Photo';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeMove } from '@/constants/labels';
+import { cardPage } from '@/constants/routes';
+import { colour } from '@/constants/theme';
+import type { Card, Deal } from '@/lib/domain/records';
+import { cashSign } from '@/lib/domain/totals';
+import { useMoney } from '@/lib/store/hooks';
+import { ConditionText } from './ConditionText';
+
+const TINTS = { '1': colour.ink, '-1': colour.good, '0': colour.secondary };
+
+/** Buys are white and money in is green. A traded card's value is grey, since it is not counted. */
+export function LoggedCardRow({ card, deal, place }: { card: Card; deal: Deal; place?: string }) {
+  const money = useMoney();
+  const sign = cashSign(deal, card);
+  return (
+    <ListRow
+      lead={<Photo path={card.photoPath} />}
+      title={card.name}
+      detail={
+        <>
+          <ConditionText card={card} /> · {describeMove(deal, card)}
+          {place && ` · ${place}`}
+        </>
+      }
+      amount={`${sign < 0 ? '+' : ''}${money(card.priceCents)}`}
+      amountTint={TINTS[sign]}
+      amountNote={sign === 0 ? 'value' : undefined}
+      onPress={() => router.push(cardPage(card.id))}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { SectionHead } from '@/components/ui/Layout';
+import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { BackupSection } from './BackupSection';
+import { CurrencySection } from './CurrencySection';
+import { SyncSection } from './SyncSection';
+
+export function SettingsScreen() {
+  return (
+    <Page title="Settings">
+      <SyncSection />
+      <BackupSection />
+      <CurrencySection />
+      <SectionHead label="Privacy" />
+      <Text variant="note">No accounts, ads or tracking. Your records stay on this device and in your own cloud.</Text>
+    </Page>
+  );
+}

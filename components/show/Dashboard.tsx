@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useBegin } from '@/components/deal/use-begin';
+import { Button, IconButton } from '@/components/ui/Button';
+import { useAsk } from '@/components/ui/Dialog';
+import { ButtonRow, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { DEAL_OPTIONS } from '@/constants/labels';
+import { editShowPage, receiptPage } from '@/constants/routes';
+import { colour, space } from '@/constants/theme';
+import { formatDay } from '@/lib/domain/days';
+import { endShow } from '@/lib/domain/edits';
+import type { Show } from '@/lib/domain/records';
+import type { ShowView } from '@/lib/domain/show-view';
+import { counted } from '@/lib/domain/text';
+import { change } from '@/lib/store/changes';
+import { useAppDispatch } from '@/lib/store/hooks';
+import { CapPanel } from './CapPanel';
+import { DealList } from './DealList';
+import { DraftNotices } from './DraftNotices';
+
+/** `rival` is a show that another phone started and left active. */
+export function Dashboard({ view, rival }: { view: ShowView; rival?: Show }) {
+  const dispatch = useAppDispatch();
+  const ask = useAsk();
+  const begin = useBegin();
+  const { show } = view;
+
+  const end = async (ended: Show) => {
+    if (
+      !(await ask({
+        title: `End ${ended.name}?`,
+        message: 'You get its receipt, and can reopen it from History.',
+        answers: ['End now'],
+      }))
+    )
+      return;
+    dispatch(change((_, { now }) => endShow(ended, now)));
+    router.push(receiptPage(ended.id));
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <CapPanel view={view} />
+      {rival && (
+        <Notice
+          title="Two shows are active"
+          message={`${rival.name} was started on another device. Its deals are safe.`}
+        >
+          <Button label={`End ${rival.name}`} onPress={() => end(rival)} />
+        </Notice>
+      )}
+      <DraftNotices />
+      <Row>
+        <Text variant="label" style={styles.count}>
+          {formatDay(show.date)} · {counted(view.cardCount, 'card')}
+        </Text>
+        <Button label="End show" kind="quiet" style={styles.end} onPress={() => end(show)} />
+      </Row>
+    </View>
+  );
+
+  return (
+    <Page
+      title={show.name}
+      kind="tab"
+      scrolls={false}
+      action={
+        <IconButton
+          label="Edit show"
+          icon="create-outline"
+          tint={colour.secondary}
+          onPress={() => router.push(editShowPage(show.id))}
+        />
+      }
+      footer={
+        <ButtonRow weights={[5, 1, 1]}>
+          {DEAL_OPTIONS.map(({ value, label }) => (
+            <Button
+              key={value}
+              label={label}
+              kind={value === 'buy' ? 'main' : 'plain'}
+              onPress={() => begin.deal(show.id, value)}
+            />
+          ))}
+        </ButtonRow>
+      }
+    >
+      <DealList view={view} header={header} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.small },
+  count: { flex: 1 },
+  end: { marginRight: -space.small },
+});

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { RestoreLink } from '@/components/settings/RestoreLink';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { useLedger } from '@/components/ui/use-ledger';
+import { activeShows, viewShow } from '@/lib/domain/show-view';
+import { Dashboard } from './Dashboard';
+import { DraftNotices } from './DraftNotices';
+
+export function ShowScreen() {
+  const ledger = useLedger();
+  const [show, rival] = activeShows(ledger);
+  if (show) return <Dashboard key={show.id} view={viewShow(ledger, show)} rival={rival} />;
+  return (
+    <Page title="Show" kind="tab">
+      <DraftNotices />
+      <EmptyState
+        icon="wallet-outline"
+        title="No show in progress"
+        help="Set a cap before you walk in, and watch it count down."
+      >
+        <Button label="Start show" kind="main" onPress={() => router.push('/start-show')} />
+        <RestoreLink />
+      </EmptyState>
+    </Page>
+  );
+}
