@@ -1,0 +1,19 @@
+import { formatMoment } from '@/lib/domain/days';
+import { listOf } from '@/lib/domain/records';
+import { counted } from '@/lib/domain/text';
+import { NOUNS } from './format';
+import type { Backup } from './open';
+
+/** Empty when no photo is missing. */
+export function missingNote(count: number, from: string): string {
+  return count === 0 ? '' : ` ${counted(count, 'photo')} ${count === 1 ? 'is' : 'are'} missing from ${from}.`;
+}
+
+/** What a backup holds, in a sentence or two. */
+export function summarise({ records, photos, missingPhotos, exportedAt }: Backup): string {
+  const counts = (['shows', 'cards', 'wishlistItems'] as const).map((kind) =>
+    counted(listOf(records, kind).filter((record) => !record.deleted).length, NOUNS[kind]),
+  );
+  const from = exportedAt ? `, from ${formatMoment(exportedAt)}` : '';
+  return `${counts.join(', ')} and ${counted(photos.size, 'photo')}${from}.${missingNote(missingPhotos, 'the file')}`;
+}

@@ -1,0 +1,22 @@
+import { everything, findLive, type Ledger } from '@/lib/domain/ledger';
+import { listOf, SCHEMA_VERSION, sizeOf, type Tracked } from '@/lib/domain/records';
+import { SETTINGS_ID, symbolOf } from '@/lib/domain/settings';
+import { stampOf } from '@/lib/domain/versions';
+import { viewWish } from '@/lib/domain/wishlist';
+import { LISTED_KINDS, orphansOf } from './format';
+
+/** The text of data.json: every record, deleted ones included. */
+export function writeData(ledger: Ledger, now: number): string {
+  const records = everything(ledger);
+  const waiting = orphansOf(records);
+  const setAside = new Set<Tracked>(Object.values(waiting).flat());
+  const lists = LISTED_KINDS.map((kind) => [kind, listOf(records, kind).filter((record) => !setAside.has(record))]);
+  return JSON.stringify({
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt: stampOf(now),
+    ...Object.fromEntries(lists),
+    wishlistItems: listOf(records, 'wishlistItems').map((item) => viewWish(ledger, item)),
+    settings: { currencySymbol: symbolOf(ledger), updatedAt: findLive(ledger, 'settings', SETTINGS_ID)?.updatedAt },
+    waiting: sizeOf(waiting) > 0 ? waiting : undefined,
+  });
+}
