@@ -1,5 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
+/** The iOS bundle identifier and the Android package name. The iCloud container is named after it. */
+const APP_ID = process.env.APP_ID || 'com.example.cardshowbudget';
+
+const BLACK = '#000000';
+
+const cameraPermission = 'The camera takes photos of the cards that you log.';
+const photosPermission = 'Choose a photo from your library for a card that you log.';
+
+/** Expo's template and the libraries ask for these, and the app uses none of them. */
+const UNUSED_ON_ANDROID = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
 const config: ExpoConfig = {
   name: 'Card Show Budget',
   slug: 'card-show-budget-tracker',
@@ -7,9 +24,38 @@ const config: ExpoConfig = {
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
-  backgroundColor: '#000000',
-  web: { output: 'single' },
-  plugins: ['expo-router'],
+  backgroundColor: BLACK,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: true,
+    blockedPermissions: UNUSED_ON_ANDROID.map((name) => `android.permission.${name}`),
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BLACK,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BLACK }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-camera',
+      { cameraPermission, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['react-native-permissions', { iosPermissions: ['Camera', 'PhotoLibrary'] }],
+    'react-native-cloud-storage',
+    './plugins/android-records.ts',
+    './plugins/no-ml-kit.ts',
+  ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
