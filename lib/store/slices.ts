@@ -2,6 +2,7 @@ import { combineReducers, createAction, createSlice, type PayloadAction, type Un
 import type { Draft } from '@/lib/domain/draft';
 import { EMPTY_LEDGER, merge, type Ledger } from '@/lib/domain/ledger';
 import type { RecordSet } from '@/lib/domain/records';
+import { syncSlice } from './sync-slice';
 
 export const recordsMerged = createAction<RecordSet>('ledger/merged');
 
@@ -65,6 +66,7 @@ export const rootReducer = combineReducers({
   drafts: drafts.reducer,
   undo: undo.reducer,
   storage: storage.reducer,
+  sync: syncSlice.reducer,
 });
 
 export type State = ReturnType<typeof rootReducer>;

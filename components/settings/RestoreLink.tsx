@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import { useSyncService } from '@/components/shell/use-sync';
+import { Button } from '@/components/ui/Button';
+import { everyLive } from '@/lib/domain/ledger';
+import { useAppSelector } from '@/lib/store/hooks';
+import { SyncProgress } from './SyncProgress';
+
+/** For a new phone. It starts a sync and opens Settings, which tells how that goes and also imports backups. */
+export function RestoreLink() {
+  const service = useSyncService();
+  const empty =
+    everyLive(
+      useAppSelector((state) => state.ledger),
+      'shows',
+    ).length === 0;
+  const restore = () => {
+    router.push('/settings');
+    void service.turnOn();
+  };
+  const label = service.configured ? `Restore from ${service.cloudName}` : 'Restore from a backup';
+  return (
+    <>
+      <SyncProgress />
+      {empty && <Button kind="quiet" label={label} onPress={restore} />}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { everything, type Ledger } from '@/lib/domain/ledger';
+import { buildSet, joinSets, KINDS, listOf, type RecordSet, type Tracked } from '@/lib/domain/records';
+import { createPace } from './pace';
+import { markOf } from './version-marks';
+
+const RECORDS_PER_FILE = 500;
+
+/** The records whose current version is in no cloud file. */
+export async function unsent(ledger: Ledger, held: ReadonlySet<string>): Promise<RecordSet> {
+  const all = everything(ledger);
+  const missing = new Set<Tracked>();
+  const pace = createPace();
+  for (const kind of KINDS) {
+    for (const record of listOf(all, kind)) {
+      if (!held.has(markOf(kind, record))) missing.add(record);
+      const turn = pace();
+      if (turn) await turn;
+    }
+  }
+  return buildSet((kind) => listOf(all, kind).filter((record) => missing.has(record)));
+}
+
+/** Splits records into files. A deal stays with its cards, so no phone counts half of one, unless it alone fills a file. */
+export function intoFiles({ deals = [], cards = [], ...rest }: RecordSet): RecordSet[] {
+  const groups = new Map<string, RecordSet[]>(deals.map((deal) => [deal.id, [{ deals: [deal] }]]));
+  for (const card of cards) {
+    const group = groups.get(card.dealId) ?? [];
+    group.push({ cards: [card] });
+    groups.set(card.dealId, group);
+  }
+  const singles = KINDS.flatMap((kind) => listOf(rest, kind).map((record): RecordSet[] => [{ [kind]: [record] }]));
+
+  const files: RecordSet[][] = [];
+  for (const group of [...singles, ...groups.values()]) {
+    for (let start = 0; start < group.length; start += RECORDS_PER_FILE) {
+      const part = group.slice(start, start + RECORDS_PER_FILE);
+      const file = files.at(-1);
+      if (file && file.length + part.length <= RECORDS_PER_FILE) file.push(...part);
+      else files.push(part);
+    }
+  }
+  return files.map(joinSets);
+}

@@ -1,0 +1,77 @@
+import { changeCap, deleteCard, deleteShow, endShow, reinstate } from '@/lib/domain/edits';
+import { everyLive, everything, find } from '@/lib/domain/ledger';
+import { buildSet, joinSets, listOf } from '@/lib/domain/records';
+import { setSymbol } from '@/lib/domain/settings';
+import { activeShows } from '@/lib/domain/show-view';
+import { revise } from '@/lib/domain/versions';
+import { deleteFolder, deleteWish, saveFolder, saveWish } from '@/lib/domain/wishlist';
+import { absorb, change, undo } from '@/lib/store/changes';
+import { storageChanged } from '@/lib/store/slices';
+import { logDeal, start } from '../support/actions';
+
+/** What a user does on a phone. A move that is listed twice is made twice as often. */
+export function createMoves({ pick, below, chance, uuid }, photos) {
+  const backups = [];
+
+  function takePhoto(app) {
+    const path = `photos/${uuid()}.jpg`;
+    photos.set(path, new TextEncoder().encode(`picture ${path}`));
+    app.device.files.set(path, photos.get(path));
+    return path;
+  }
+
+  const editOne = (kind, edit) => (app) => {
+    // Phones reach for the same few records, so that edits collide.
+    const record = pick(everyLive(app.ledger(), kind).slice(0, 3));
+    if (record) app.dispatch(change((ledger, moment) => edit(record, moment, ledger, app), 'Edited'));
+  };
+
+  function deal(app) {
+    if (activeShows(app.ledger()).length === 0) start(app, 20_000);
+    const card = () => ({ price: String(below(90)), photoPath: chance(0.4) ? takePhoto(app) : undefined });
+    logDeal(app, { type: pick(['buy', 'sell']), cards: Array.from({ length: 1 + below(2) }, card) });
+  }
+
+  const reprice = editOne('cards', (card, { now }) => ({ cards: [revise(card, { priceCents: below(9000) }, now)] }));
+
+  async function importBackup(app) {
+    const backup = pick(backups);
+    if (!backup) return;
+    app.dispatch(storageChanged({ importing: true }));
+    for (const [path, bytes] of backup.files) app.device.files.set(path, bytes);
+    const here = everything(app.ledger());
+    const dropped = buildSet((kind) =>
+      listOf(here, kind)
+        .filter(({ id }) => !find(backup.ledger, kind, id))
+        .map((record) => ({ ...record, deleted: true })),
+    );
+    const records = everything(backup.ledger);
+    await app.dispatch(
+      absorb(chance(0.5) ? records : reinstate(app.ledger(), joinSets([records, dropped]), app.device.now())),
+    );
+    app.dispatch(storageChanged({ importing: false }));
+  }
+
+  const wish = () => ({ name: `Wish ${below(99)}`, maxPriceCents: below(9000), condition: 'any' });
+  return [
+    deal,
+    deal,
+    deal,
+    reprice,
+    reprice,
+    reprice,
+    reprice,
+    importBackup,
+    (app) => backups.push({ ledger: app.ledger(), files: new Map(app.device.files) }),
+    (app) => app.dispatch(undo()),
+    (app) => app.dispatch(change((ledger, { now }) => setSymbol(ledger, pick(['$', '€', '£']), now))),
+    (app) => app.dispatch(change((ledger, moment) => saveWish(ledger, undefined, wish(), moment))),
+    (app) => app.dispatch(change((ledger, moment) => saveFolder(ledger, undefined, 'Grails', moment))),
+    editOne('cards', (card, { now }, _, app) => ({ cards: [revise(card, { photoPath: takePhoto(app) }, now)] })),
+    editOne('cards', (card, { now }, ledger) => deleteCard(ledger, card, now)),
+    editOne('shows', (show, moment, ledger) => changeCap(ledger, show, below(50_000), moment)),
+    editOne('shows', (show, { now }, ledger) => (chance(0.3) ? deleteShow(ledger, show, now) : endShow(show, now))),
+    editOne('wishlistItems', (item, { now }) => deleteWish(item, now)),
+    editOne('wishlistFolders', (folder, { now }) => deleteFolder(folder, now)),
+  ];
+}
