@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, so a launch skips the camera, the crop and the animations.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// Builds and generated phone projects are no part of the app.
+const escaped = __dirname.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+config.resolver.blockList = [config.resolver.blockList ?? [], new RegExp(`^${escaped}[\\\\/]\\.build[\\\\/]`)].flat();
+
+module.exports = config;

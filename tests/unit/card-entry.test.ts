@@ -1,0 +1,105 @@
+import * as fc from 'fast-check';
+import { CARD_SHAPE, CENTRED, drag, framingOfGuide, planCrop, turn, turned, zoomBy } from '@/lib/domain/crop';
+import { blankEntry } from '@/lib/domain/draft';
+import { checkEntry } from '@/lib/domain/draft-check';
+import { carryGrade, gradesOf } from '@/lib/domain/grades';
+import { readOneLine } from '@/lib/domain/one-line';
+import { suggestCards } from '@/lib/domain/suggestions';
+import { saveWish } from '@/lib/domain/wishlist';
+import { change } from '@/lib/store/changes';
+import { logDeal, start } from '../support/actions';
+import { openApp } from '../support/memory-device';
+
+const US = { symbol: '$', thousandsMark: ',' };
+
+describe('one line', () => {
+  test.each([
+    ['Charizard Base Set psa 10 $120', 'Charizard Base Set', 'PSA', '10', 12000],
+    ['Jordan Fleer BGS9.5', 'Jordan Fleer', 'BGS', '9.5', undefined],
+    ['PSA 9 2018 Prizm Luka #280 $1,200.50', '2018 Prizm Luka #280', 'PSA', '9', 120050],
+    ['Pikachu & Zekrom TAG TEAM GX tag 10', 'Pikachu & Zekrom TAG TEAM GX', 'TAG', '10', undefined],
+    ['Mantle, psa 8 oc, for 45$', 'Mantle', 'PSA', '8 OC', 4500],
+    ['Lugia beckett 10 black label', 'Lugia', 'BGS', '10 Black', undefined],
+    ['Mew cgc pristine 10', 'Mew', 'CGC', 'Pristine', undefined],
+    ['Pokémon 151 $30', 'Pokémon 151', undefined, undefined, 3000],
+  ])('%s', (line, name, gradingCompany, grade, priceCents) => {
+    expect(readOneLine(line, US)).toEqual({ name, grading: grade && { gradingCompany, grade }, priceCents });
+  });
+
+  test.each(['2018 Prizm Luka #280', 'Pikachu & Zekrom TAG TEAM GX', 'Prime Catcher ACE SPEC 157', 'Portgas D. Ace 013', 'Space 10', 'Jordan psa 9.5', 'psa 10 $5', 'Lotus $1.234', 'Lotus $1 200', 'Ke$ha'])(
+    '%s stays a name',
+    (line) => expect(readOneLine(line, US)).toBeUndefined(),
+  );
+});
+
+test('each company offers its own grades', () => {
+  expect(gradesOf('psa').slice(0, 4)).toEqual(['10', '9', '8.5', '8']);
+  expect(gradesOf('BGS').slice(0, 3)).toEqual(['10 Black', '10', '9.5']);
+  expect(gradesOf('ACE')).toEqual(['10', '9', '8', '7', '6', '5', '4', '3', '2', '1']);
+  expect(gradesOf('Other')).toEqual([]);
+  expect([carryGrade('9.5', 'BGS', 'PSA'), carryGrade('9', 'BGS', 'PSA'), carryGrade('8 OC', '', 'PSA')]).toEqual(['', '9', '8 OC']);
+});
+
+test('lengths count characters after trimming, with an emoji as one', () => {
+  const problems = (name) => checkEntry({ ...blankEntry('id', 'in'), name, price: '1' }, 'buy', US).problems;
+  expect(problems(`  ${'👨‍👩‍👧'.repeat(80)}  `)).toEqual({});
+  expect(problems('x'.repeat(81))).toEqual({ name: 'Too long: 81 characters, and the limit is 80.' });
+});
+
+test('suggestions come from the wishlist, then from the latest of each earlier card', async () => {
+  const app = await openApp();
+  start(app, null);
+  app.dispatch(change((ledger, moment) => saveWish(ledger, undefined, { name: 'Mew ex', maxPriceCents: 2500, condition: 'any' }, moment)));
+  for (const price of ['10', '12']) logDeal(app, { cards: [{ name: 'Mewtwo', price }] });
+  logDeal(app, { type: 'sell', cards: [{ name: 'Mew V', price: '7' }] });
+  const suggest = (fields) => suggestCards(app.ledger(), { ...blankEntry('id', 'in'), name: 'mew', ...fields }, US);
+
+  expect(suggest({}).map(({ title, detail }) => `${title}: ${detail}`)).toEqual([
+    'Mew ex: Wishlist · max $25 · Any',
+    'Mew V: Raw · Sold for $7 · Spring Expo',
+    'Mewtwo: Raw · Paid $12 · Spring Expo',
+  ]);
+  expect(suggest({ price: '3' }).at(-1).fill.price).toBeUndefined();
+  expect(suggest({ direction: 'out' })).toMatchObject([{ title: 'Mewtwo', fill: expect.not.objectContaining({ price: '12' }) }]);
+  expect(suggest({ name: 'mew $4' })).toMatchObject([{ source: 'line' }]);
+});
+
+describe('crop', () => {
+  const edge = fc.integer({ min: 40, max: 9000 });
+  const picture = fc.record({ width: edge, height: edge });
+  const distance = fc.double({ min: -2, max: 2, noNaN: true });
+  const gesture = fc.oneof(
+    fc.constant(turn),
+    fc.tuple(distance, distance).map(([right, down]) => (size, framing) => drag(size, framing, right, down)),
+    fc.double({ min: 0.1, max: 4, noNaN: true }).map((factor) => (size, framing) => zoomBy(size, framing, factor)),
+  );
+
+  test('after any gestures, the area is whole pixels inside the picture, card-shaped and never enlarged', () => {
+    fc.assert(
+      fc.property(picture, fc.array(gesture), (size, gestures) => {
+        const { degrees, area, output } = planCrop(size, gestures.reduce((framing, apply) => apply(size, framing), CENTRED));
+        const whole = turned(size, degrees / 90);
+        expect([...Object.values(area), ...Object.values(output)].every((value) => Number.isInteger(value) && value >= 0)).toBe(true);
+        expect(area.originX + area.width).toBeLessThanOrEqual(whole.width);
+        expect(area.originY + area.height).toBeLessThanOrEqual(whole.height);
+        expect(output.height).toBe(Math.min(area.height, 1600));
+        for (const { width, height } of [area, output]) expect(Math.abs(width - height * CARD_SHAPE)).toBeLessThanOrEqual(1);
+      }),
+    );
+  });
+
+  test('sizes', () => {
+    expect(planCrop({ width: 3024, height: 4032 }, CENTRED).output).toEqual({ width: 1145, height: 1600 });
+    expect(planCrop({ width: 300, height: 400 }, CENTRED).output).toEqual({ width: 286, height: 400 });
+  });
+
+  test('a turn keeps the same spot in the frame', () => {
+    expect(turn({ width: 1000, height: 1000 }, { turns: 0, zoom: 4, x: 0.25, y: 0.25 })).toEqual({ turns: 1, zoom: 4, x: 0.75, y: 0.25 });
+  });
+
+  test('the crop starts on what the guide showed', () => {
+    const size = { width: 3000, height: 4000 };
+    const framing = framingOfGuide(size, { width: 400, height: 800 }, { width: 315, height: 440 });
+    expect(planCrop(size, framing).area).toEqual({ originX: 713, originY: 900, width: 1575, height: 2200 });
+  });
+});

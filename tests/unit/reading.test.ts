@@ -1,0 +1,115 @@
+import { changeCap, deleteCard } from '@/lib/domain/edits';
+import { EMPTY_LEDGER, merge } from '@/lib/domain/ledger';
+import { buildReceipt } from '@/lib/domain/receipt';
+import { receiptPages, receiptText, ROWS_PER_PAGE } from '@/lib/domain/receipt-print';
+import { searchCards } from '@/lib/domain/search';
+import { viewShows } from '@/lib/domain/show-view';
+import { deleteFolder, saveFolder, saveWish, viewFolders, viewWishes, viewWishlist } from '@/lib/domain/wishlist';
+import { change } from '@/lib/store/changes';
+import { current, logDeal, start } from '../support/actions';
+import { makeHistory } from '../support/history';
+import { openApp } from '../support/memory-device';
+
+const PSA_10 = { condition: 'graded', gradingCompany: 'PSA', grade: '10' };
+
+test.each([
+  ['pokegear', ['Pokégear 3.0']],
+  ['Misty’s', ["Misty's Tears"]],
+  ["Misty's", ["Misty's Tears"]],
+  ['mistys', ["Misty's Tears"]],
+  ['rookie psa 10', ['Ohtani Rookie']],
+  ['PSA10', ['Ohtani Rookie']],
+  ['ho-oh', ['Ho Oh']],
+  ['リザードン', ['リザードン']],
+  ['crease booth', ['Ho Oh']],
+  ['.*x', []],
+])('searching %j', async (query, names) => {
+  const app = await openApp();
+  start(app, null);
+  const cards = [{ name: 'Pokégear 3.0' }, { name: "Misty's Tears" }, { name: 'Ohtani Rookie', ...PSA_10 }, { name: 'Judge Rookie' }, { name: 'Ho Oh', notes: 'Crease' }, { name: 'リザードン' }];
+  logDeal(app, { vendor: 'Booth A', cards: cards.map((card) => ({ price: '1', ...card })) });
+  expect(searchCards(app.ledger(), query, {}).map(({ card }) => card.name)).toEqual(names);
+  for (const mark of ['(', '*', '\\']) expect(searchCards(app.ledger(), mark, {})).toHaveLength(cards.length);
+});
+
+describe('each filter matches a plain scan', () => {
+  const records = makeHistory(600, 7);
+  const ledger = merge(EMPTY_LEDGER, records);
+  const [, late, , early] = records.shows;
+  test.each([
+    [{ type: 'trade' }, ({ deal }) => deal.type === 'trade'],
+    [{ condition: 'sealed' }, ({ card }) => card.condition === 'sealed'],
+    [{ company: 'bgs' }, ({ card }) => card.gradingCompany === 'BGS'],
+    [{ showId: late.id }, ({ show }) => show === late],
+    [{ vendor: 'table 105' }, ({ deal }) => deal.vendor === 'Table 105'],
+    [{ minCents: 1000, maxCents: 2000 }, ({ card }) => card.priceCents >= 1000 && card.priceCents <= 2000],
+    [{ fromDay: early.date, toDay: late.date }, ({ show }) => records.shows.slice(1, 4).includes(show)],
+  ])('%j', (filters, keep) => {
+    const expected = records.cards.filter((card) => {
+      const deal = records.deals.find(({ id }) => id === card.dealId);
+      return keep({ card, deal, show: records.shows.find(({ id }) => id === deal.showId) });
+    });
+    expect(expected.length).toBeGreaterThan(0);
+    expect(new Set(searchCards(ledger, '', filters).map(({ card }) => card))).toEqual(new Set(expected));
+  });
+});
+
+test('the text receipt', async () => {
+  const app = await openApp();
+  const show = start(app, 20000);
+  app.dispatch(change((ledger, moment) => changeCap(ledger, show, 10000, moment)));
+  logDeal(app, { vendor: 'Table 114', cards: [{ name: '<b>x</b>', price: '120', ...PSA_10 }, { name: 'リザードン', price: '12.5' }] });
+  logDeal(app, { type: 'trade', vendor: 'Sam', cash: '25', cards: [{ name: 'Mew', price: '500' }, { name: 'Lugia', direction: 'in' }] });
+  logDeal(app, { type: 'sell', vendor: 'table 114', cards: [{ name: 'x'.repeat(40), price: '40' }] });
+  expect(receiptText(buildReceipt(current(app), '$')).split('\n')).toEqual([
+    '              Spring Expo',
+    '               6 Jan 2027',
+    '----------------------------------------',
+    'Cap                              $100.00',
+    'Cap $200 → $100',
+    '----------------------------------------',
+    'Table 114',
+    'BUY   <b>x</b> (PSA 10)          $120.00',
+    'BUY   リザードン                  $12.50',
+    'SELL  xxxxxxxxxxxxxxxxxxxxxxxxxx −$40.00',
+    '      xxxxxxxxxxxxxx',
+    'Subtotal                          $92.50',
+    '----------------------------------------',
+    'Sam',
+    'TRADE Gave Mew, value $500',
+    'TRADE Got Lugia',
+    'TRADE Cash paid                   $25.00',
+    'Subtotal                          $25.00',
+    '----------------------------------------',
+    'Spent                            $157.50',
+    'Received                         −$40.00',
+    'NET SPENT                        $117.50',
+    '----------------------------------------',
+    '           OVER CAP by $17.50',
+    '',
+  ]);
+});
+
+test('a long receipt has every card once, in pages, with the total on the last', () => {
+  const [view] = viewShows(merge(EMPTY_LEDGER, makeHistory(150, 1, 150)));
+  const pages = receiptPages(buildReceipt(view, '$'));
+  expect(pages.flat().filter((row) => row.cardId)).toHaveLength(150);
+  expect(Math.max(...pages.map((page) => page.length))).toBeLessThanOrEqual(ROWS_PER_PAGE);
+  expect(pages.at(-1).map((row) => row.text)).toEqual(expect.arrayContaining(['NET SPENT', 'UNDER CAP']));
+});
+
+test('an item is fulfilled while a card links to it, and unfiled once its folder is gone', async () => {
+  const app = await openApp();
+  start(app, null);
+  app.dispatch(change((ledger, moment) => saveFolder(ledger, undefined, 'Grails', moment)));
+  const [folder] = viewFolders(app.ledger());
+  app.dispatch(change((ledger, moment) => saveWish(ledger, undefined, { name: 'Mew', maxPriceCents: 2500, condition: 'any', folderId: folder.id }, moment)));
+  const wish = () => viewWishes(app.ledger())[0];
+
+  const { cards } = logDeal(app, { cards: [{ price: '30', wishlistItemId: wish().id }] });
+  expect(wish().fulfilledCardId).toBe(cards[0].id);
+  app.dispatch(change((ledger, { now }) => deleteCard(ledger, cards[0], now)));
+  expect(wish().fulfilledCardId).toBeUndefined();
+  app.dispatch(change((_, { now }) => deleteFolder(folder, now)));
+  expect(viewWishlist(app.ledger())).toEqual([{ wishes: [wish()] }]);
+});
