@@ -67,7 +67,7 @@ export function createFolder(driver: CloudDriver, digest: Digest, newId: () => s
     async read(name: string): Promise<Uint8Array | 'late' | 'damaged'> {
       const bytes = await driver.read(name);
       if (!bytes) return 'late';
-      if ((await digest(bytes)) === NAME.exec(name)?.[3]) return bytes;
+      if (bytes.length > 0 && (await digest(bytes)) === NAME.exec(name)?.[3]) return bytes;
       // A cloud that takes no uploads must still give downloads. The flag is raised on a later try.
       if (!names.has(flagOf(name))) await create(flagOf(name), textBytes('damaged')).catch(() => {});
       return 'damaged';

@@ -50,20 +50,28 @@ export function createDriveHttp({ access, baseUrl, timeoutMs = 60_000 }: DriveOp
     }
   }
 
-  async function exchange(path: string, { headers, ...call }: Call, bearer: string) {
+  async function send(path: string, { headers, ...call }: Call, bearer: string, signal: AbortSignal) {
+    const reply = await fetch(baseUrl + path, {
+      ...call,
+      headers: { ...headers, Authorization: `Bearer ${bearer}` },
+      credentials: 'omit',
+      signal,
+    });
+    return { status: reply.status, body: new Uint8Array(await reply.arrayBuffer()) };
+  }
+
+  /** The timeout rejects by itself: on Android, Expo's fetch never settles a body that is cut off. */
+  function exchange(path: string, call: Call, bearer: string) {
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), timeoutMs);
-    try {
-      const reply = await fetch(baseUrl + path, {
-        ...call,
-        headers: { ...headers, Authorization: `Bearer ${bearer}` },
-        credentials: 'omit',
-        signal: abort.signal,
-      });
-      return { status: reply.status, body: new Uint8Array(await reply.arrayBuffer()) };
-    } finally {
-      clearTimeout(timer);
-    }
+    return new Promise<{ status: number; body: Uint8Array }>((resolve, reject) => {
+      const timer = setTimeout(() => {
+        reject(new SyncPaused('unreachable'));
+        abort.abort();
+      }, timeoutMs);
+      void send(path, call, bearer, abort.signal)
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
   }
 
   async function authorised(path: string, call: Call) {
