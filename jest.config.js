@@ -23,6 +23,7 @@ const shared = {
 
 const phone = (platform) => ({
   ...shared,
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.tsx'],

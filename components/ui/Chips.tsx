@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: 280,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.medium,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colour.line,
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colour.filled, borderColor: colour.filled },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
-  stripContent: { gap: space.small, paddingHorizontal: space.gutter },
+  stripContent: { gap: 6, paddingHorizontal: space.gutter },
 });

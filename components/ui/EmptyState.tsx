@@ -8,17 +8,19 @@ interface Props {
   icon: IconName;
   title: string;
   help: string;
+  /** 1 on a screen that has no header. */
+  level?: 1 | 2;
   /** Its buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, help, children }: Props) {
+export function EmptyState({ icon, title, help, level = 2, children }: Props) {
   return (
     <View style={styles.state}>
       <View style={styles.circle}>
         <Icon name={icon} size={32} tint={colour.accent} />
       </View>
-      <Text variant="title" role="heading" aria-level={2} centred>
+      <Text variant="title" role="heading" aria-level={level} centred>
         {title}
       </Text>
       <Text tint={colour.secondary} centred>

@@ -1,7 +1,7 @@
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Page } from './Page';
-import { goBack } from './PageHeader';
+import { goBack } from './navigation';
 
 /** For a link to something that is no longer there. */
 export function MissingPage({ thing, help = 'It may have been deleted.' }: { thing: string; help?: string }) {

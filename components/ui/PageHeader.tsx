@@ -4,12 +4,8 @@ import { StyleSheet } from 'react-native';
 import { colour, space } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
+import { goBack } from './navigation';
 import { Text } from './Text';
-
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 /** A tab has the gear on its right. Any other page has Back on its left. */
 export function PageHeader({ title, tab, action }: { title: string; tab?: boolean; action?: ReactNode }) {

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useAsk } from './Dialog';
-import { goBack } from './PageHeader';
+import { goBack } from './navigation';
 import { useBrowserBack } from './use-browser-back';
 
 /**
@@ -12,6 +12,8 @@ import { useBrowserBack } from './use-browser-back';
 export function useLeaveGuard(unsaved: boolean, title: string, onDiscard?: () => void) {
   const navigation = useNavigation();
   const ask = useAsk();
+  // A page under another does not hold on: the one on top may have saved for both.
+  const held = useIsFocused() && unsaved;
   const allowed = useRef(false);
 
   const leave = (go: () => void = goBack) => {
@@ -34,7 +36,7 @@ export function useLeaveGuard(unsaved: boolean, title: string, onDiscard?: () =>
     leave(go);
   };
 
-  usePreventRemove(unsaved, ({ data }) => void askThen(() => navigation.dispatch(data.action)));
-  useBrowserBack(unsaved, () => void askThen(goBack));
+  usePreventRemove(held, ({ data }) => void askThen(() => navigation.dispatch(data.action)));
+  useBrowserBack(held, () => void askThen(goBack));
   return leave;
 }

@@ -11,7 +11,7 @@ export function perform(disk: Disk, { key, value }: Step): Promise<void> {
 }
 
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 15_000;
+const LONGEST_RETRY_MS = 5000;
 
 export type WriteQueue = ReturnType<typeof createWriteQueue>;
 

@@ -1,4 +1,4 @@
-import { EMPTY_LEDGER, everything, merge } from '@/lib/domain/ledger';
+import { EMPTY_LEDGER, everything, merge, type Ledger } from '@/lib/domain/ledger';
 import { joinSets } from '@/lib/domain/records';
 import { stampOf } from '@/lib/domain/versions';
 import type { Digest } from '@/lib/platform/cloud-types';
@@ -25,6 +25,8 @@ export function createEngine({ dispatch, getState }: Store, driver: CloudDriver,
   const device = dispatch((_dispatch, _getState, services) => services);
   let stopped = false;
   let index: FileIndex | undefined;
+  /** The ledger as last pushed in full. */
+  let sent: { ledger: Ledger; held: ReadonlySet<string> } | undefined;
   /** Set while the last pull found the account that this phone syncs with. Photos move only then. */
   let pulled: { complete: boolean } | undefined;
 
@@ -59,9 +61,12 @@ export function createEngine({ dispatch, getState }: Store, driver: CloudDriver,
   }
 
   async function push(known: FileIndex) {
-    for (const records of intoFiles(await unsent(getState().ledger, await known.marksIn(cloud.holdsFile)))) {
+    const held = await known.marksIn(cloud.holdsFile);
+    const { ledger } = getState();
+    for (const records of intoFiles(await unsent(ledger, held, sent?.held === held ? sent.ledger : undefined))) {
       await known.add([{ name: await cloud.push(records), records }]);
     }
+    sent = { ledger, held };
   }
 
   async function syncRecords(): Promise<Outcome> {

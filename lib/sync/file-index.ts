@@ -25,6 +25,7 @@ export async function loadFileIndex({ disk, newId }: Device, ledger: Ledger) {
   const entries = new Map<string, Entry>();
   const unsaved = new Set<string>();
   const pace = createPace();
+  let held = { files: new Set<string>(), marks: new Set<string>() };
   let last = { page: '', size: Infinity };
 
   for (const page of (await disk.keys()).filter((key) => key.startsWith(PREFIX))) {
@@ -35,6 +36,11 @@ export async function loadFileIndex({ disk, newId }: Device, ledger: Ledger) {
     const size = files.reduce((total, [, marks]) => total + marks.length, 0);
     if (size < last.size) last = { page, size };
     await pace(size);
+  }
+
+  function hold(name: string, marks: readonly string[]) {
+    held.files.add(name);
+    for (const mark of marks) held.marks.add(mark);
   }
 
   function pageWithRoom(size: number): string {
@@ -52,24 +58,26 @@ export async function loadFileIndex({ disk, newId }: Device, ledger: Ledger) {
         const marks = marksOf(records);
         const page = entries.get(name)?.page ?? pageWithRoom(marks.length);
         entries.set(name, { page, marks, merged: true });
+        hold(name, marks);
         unsaved.add(page);
         await pace(marks.length);
       }
       for (const page of unsaved) {
-        const held = [...entries].filter(([, entry]) => entry.page === page);
-        await disk.write(page, encode(Object.fromEntries(held.map(([name, { marks }]) => [name, marks]))));
+        const onPage = [...entries].filter(([, entry]) => entry.page === page);
+        await disk.write(page, encode(Object.fromEntries(onPage.map(([name, { marks }]) => [name, marks]))));
         unsaved.delete(page);
       }
     },
 
-    /** The versions in those files that the cloud still holds. */
-    async marksIn(holdsFile: (name: string) => boolean): Promise<Set<string>> {
-      const held = new Set<string>();
+    /** The versions in those files that the cloud still holds. It is the same set, growing, until one of the files is lost. */
+    async marksIn(holdsFile: (name: string) => boolean): Promise<ReadonlySet<string>> {
+      if (![...held.files].every(holdsFile)) held = { files: new Set(), marks: new Set() };
       for (const [name, { marks }] of entries) {
-        if (holdsFile(name)) for (const mark of marks) held.add(mark);
+        if (held.files.has(name) || !holdsFile(name)) continue;
+        hold(name, marks);
         await pace(marks.length / 10);
       }
-      return held;
+      return held.marks;
     },
   };
 }

@@ -1,13 +1,16 @@
-import { everything, type Ledger } from '@/lib/domain/ledger';
+import { EMPTY_LEDGER, type Ledger } from '@/lib/domain/ledger';
 import { buildSet, joinSets, KINDS, listOf, type RecordSet, type Tracked } from '@/lib/domain/records';
+import { valuesOf } from '@/lib/domain/shards';
 import { createPace } from './pace';
 import { markOf } from './version-marks';
 
 const RECORDS_PER_FILE = 500;
 
-/** The records whose current version is in no cloud file. */
-export async function unsent(ledger: Ledger, held: ReadonlySet<string>): Promise<RecordSet> {
-  const all = everything(ledger);
+/** The records whose current version is in no cloud file. Only what differs from `sent`, a ledger known to be there, is looked at. */
+export async function unsent(ledger: Ledger, held: ReadonlySet<string>, sent = EMPTY_LEDGER): Promise<RecordSet> {
+  const all = buildSet((kind) =>
+    valuesOf(ledger[kind].byId.filter((shard, index) => shard !== sent[kind].byId[index])),
+  );
   const missing = new Set<Tracked>();
   const pace = createPace();
   for (const kind of KINDS) {

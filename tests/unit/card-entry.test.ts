@@ -26,10 +26,18 @@ describe('one line', () => {
     expect(readOneLine(line, US)).toEqual({ name, grading: grade && { gradingCompany, grade }, priceCents });
   });
 
-  test.each(['2018 Prizm Luka #280', 'Pikachu & Zekrom TAG TEAM GX', 'Prime Catcher ACE SPEC 157', 'Portgas D. Ace 013', 'Space 10', 'Jordan psa 9.5', 'psa 10 $5', 'Lotus $1.234', 'Lotus $1 200', 'Ke$ha'])(
-    '%s stays a name',
-    (line) => expect(readOneLine(line, US)).toBeUndefined(),
-  );
+  test.each([
+    '2018 Prizm Luka #280',
+    'Pikachu & Zekrom TAG TEAM GX',
+    'Prime Catcher ACE SPEC 157',
+    'Portgas D. Ace 013',
+    'Space 10',
+    'Jordan psa 9.5',
+    'psa 10 $5',
+    'Lotus $1.234',
+    'Lotus $1 200',
+    'Ke$ha',
+  ])('%s stays a name', (line) => expect(readOneLine(line, US)).toBeUndefined());
 });
 
 test('each company offers its own grades', () => {
@@ -37,7 +45,11 @@ test('each company offers its own grades', () => {
   expect(gradesOf('BGS').slice(0, 3)).toEqual(['10 Black', '10', '9.5']);
   expect(gradesOf('ACE')).toEqual(['10', '9', '8', '7', '6', '5', '4', '3', '2', '1']);
   expect(gradesOf('Other')).toEqual([]);
-  expect([carryGrade('9.5', 'BGS', 'PSA'), carryGrade('9', 'BGS', 'PSA'), carryGrade('8 OC', '', 'PSA')]).toEqual(['', '9', '8 OC']);
+  expect([carryGrade('9.5', 'BGS', 'PSA'), carryGrade('9', 'BGS', 'PSA'), carryGrade('8 OC', '', 'PSA')]).toEqual([
+    '',
+    '9',
+    '8 OC',
+  ]);
 });
 
 test('lengths count characters after trimming, with an emoji as one', () => {
@@ -49,7 +61,11 @@ test('lengths count characters after trimming, with an emoji as one', () => {
 test('suggestions come from the wishlist, then from the latest of each earlier card', async () => {
   const app = await openApp();
   start(app, null);
-  app.dispatch(change((ledger, moment) => saveWish(ledger, undefined, { name: 'Mew ex', maxPriceCents: 2500, condition: 'any' }, moment)));
+  app.dispatch(
+    change((ledger, moment) =>
+      saveWish(ledger, undefined, { name: 'Mew ex', maxPriceCents: 2500, condition: 'any' }, moment),
+    ),
+  );
   for (const price of ['10', '12']) logDeal(app, { cards: [{ name: 'Mewtwo', price }] });
   logDeal(app, { type: 'sell', cards: [{ name: 'Mew V', price: '7' }] });
   const suggest = (fields) => suggestCards(app.ledger(), { ...blankEntry('id', 'in'), name: 'mew', ...fields }, US);
@@ -60,7 +76,9 @@ test('suggestions come from the wishlist, then from the latest of each earlier c
     'Mewtwo: Raw · Paid $12 · Spring Expo',
   ]);
   expect(suggest({ price: '3' }).at(-1).fill.price).toBeUndefined();
-  expect(suggest({ direction: 'out' })).toMatchObject([{ title: 'Mewtwo', fill: expect.not.objectContaining({ price: '12' }) }]);
+  expect(suggest({ direction: 'out' })).toMatchObject([
+    { title: 'Mewtwo', fill: expect.not.objectContaining({ price: '12' }) },
+  ]);
   expect(suggest({ name: 'mew $4' })).toMatchObject([{ source: 'line' }]);
 });
 
@@ -70,20 +88,30 @@ describe('crop', () => {
   const distance = fc.double({ min: -2, max: 2, noNaN: true });
   const gesture = fc.oneof(
     fc.constant(turn),
-    fc.tuple(distance, distance).map(([right, down]) => (size, framing) => drag(size, framing, right, down)),
+    fc.tuple(distance, distance).map(
+      ([right, down]) =>
+        (size, framing) =>
+          drag(size, framing, right, down),
+    ),
     fc.double({ min: 0.1, max: 4, noNaN: true }).map((factor) => (size, framing) => zoomBy(size, framing, factor)),
   );
 
   test('after any gestures, the area is whole pixels inside the picture, card-shaped and never enlarged', () => {
     fc.assert(
       fc.property(picture, fc.array(gesture), (size, gestures) => {
-        const { degrees, area, output } = planCrop(size, gestures.reduce((framing, apply) => apply(size, framing), CENTRED));
+        const { degrees, area, output } = planCrop(
+          size,
+          gestures.reduce((framing, apply) => apply(size, framing), CENTRED),
+        );
         const whole = turned(size, degrees / 90);
-        expect([...Object.values(area), ...Object.values(output)].every((value) => Number.isInteger(value) && value >= 0)).toBe(true);
+        expect(
+          [...Object.values(area), ...Object.values(output)].every((value) => Number.isInteger(value) && value >= 0),
+        ).toBe(true);
         expect(area.originX + area.width).toBeLessThanOrEqual(whole.width);
         expect(area.originY + area.height).toBeLessThanOrEqual(whole.height);
         expect(output.height).toBe(Math.min(area.height, 1600));
-        for (const { width, height } of [area, output]) expect(Math.abs(width - height * CARD_SHAPE)).toBeLessThanOrEqual(1);
+        for (const { width, height } of [area, output])
+          expect(Math.abs(width - height * CARD_SHAPE)).toBeLessThanOrEqual(1);
       }),
     );
   });
@@ -94,7 +122,12 @@ describe('crop', () => {
   });
 
   test('a turn keeps the same spot in the frame', () => {
-    expect(turn({ width: 1000, height: 1000 }, { turns: 0, zoom: 4, x: 0.25, y: 0.25 })).toEqual({ turns: 1, zoom: 4, x: 0.75, y: 0.25 });
+    expect(turn({ width: 1000, height: 1000 }, { turns: 0, zoom: 4, x: 0.25, y: 0.25 })).toEqual({
+      turns: 1,
+      zoom: 4,
+      x: 0.75,
+      y: 0.25,
+    });
   });
 
   test('the crop starts on what the guide showed', () => {

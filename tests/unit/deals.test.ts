@@ -77,7 +77,10 @@ test('an invalid deal names each cause, and is not saved', async () => {
   const app = await withRemaining(0);
   const id = typeDeal(app, { vendor: ' ', cards: [{ price: '1' }], total: '200000' });
   const { problems } = checkDeal(app.store.getState().drafts[id], { symbol: '$', thousandsMark: ',' });
-  expect(problems).toEqual({ vendor: expect.stringMatching(/Enter the vendor/), total: expect.stringMatching(/above \$100,000/) });
+  expect(problems).toEqual({
+    vendor: expect.stringMatching(/Enter the vendor/),
+    total: expect.stringMatching(/above \$100,000/),
+  });
   expect(app.dispatch(saveDraft(id))).toBe(false);
 });
 
@@ -127,7 +130,13 @@ function play(app, model, { action, prices, amount, target }) {
   const edited = (changes) => model.map((deal, at) => (at === index ? { ...deal, ...changes } : deal));
   if (['buy', 'sell', 'trade'].includes(action)) {
     const cashDirection = target % 2 ? 'paid' : 'received';
-    logDeal(app, { type: action, vendor: `Table ${target % 3}`, cards: prices.map((price) => ({ price: amountText(price) })), cash: amountText(amount), cashDirection });
+    logDeal(app, {
+      type: action,
+      vendor: `Table ${target % 3}`,
+      cards: prices.map((price) => ({ price: amountText(price) })),
+      cash: amountText(amount),
+      cashDirection,
+    });
     return [...model, { type: action, prices, cash: cashDirection === 'paid' ? amount : -amount }];
   }
   if (!view) return model;
@@ -140,7 +149,11 @@ function play(app, model, { action, prices, amount, target }) {
     return model.filter((_, at) => at !== index);
   }
   const id = app.dispatch(beginEdit(view.deal, action === 'price' ? view.cards[0] : undefined));
-  app.dispatch(action === 'price' ? typeCard(id, { price: amountText(amount) }) : updateDraft(id, (draft) => ({ ...draft, total: amountText(amount) })));
+  app.dispatch(
+    action === 'price'
+      ? typeCard(id, { price: amountText(amount) })
+      : updateDraft(id, (draft) => ({ ...draft, total: amountText(amount) })),
+  );
   app.dispatch(saveDraft(id));
   if (action === 'price') return edited({ prices: [amount, ...model[index].prices.slice(1)] });
   if (view.deal.type === 'trade') return model;
@@ -150,7 +163,11 @@ function play(app, model, { action, prices, amount, target }) {
 }
 
 const netOf = (model) =>
-  model.reduce((net, { type, prices, cash }) => net + (type === 'trade' ? cash : prices.reduce((a, b) => a + b) * (type === 'buy' ? 1 : -1)), 0);
+  model.reduce(
+    (net, { type, prices, cash }) =>
+      net + (type === 'trade' ? cash : prices.reduce((a, b) => a + b) * (type === 'buy' ? 1 : -1)),
+    0,
+  );
 
 test('remaining, the receipt and History equal an independent sum over deals, edits, deletes and undos', async () => {
   await fc.assert(
@@ -178,13 +195,20 @@ test('remaining, the receipt and History equal an independent sum over deals, ed
       expect(view.netCents).toBe(netOf(model));
 
       const lines = buildReceipt(view, '$');
-      const printed = (test) => lines.filter(test).reduce((total, { amount }) => total + Number(amount.replace('−', '-').replace(/[$,.]/g, '')), 0);
+      const printed = (test) =>
+        lines
+          .filter(test)
+          .reduce((total, { amount }) => total + Number(amount.replace('−', '-').replace(/[$,.]/g, '')), 0);
       expect(printed((line) => line.tag && line.amount)).toBe(netOf(model));
       expect(printed((line) => line.text === 'Subtotal')).toBe(netOf(model));
       expect(printed((line) => line.text === 'NET SPENT')).toBe(netOf(model));
 
       restarted.dispatch(change((_, { now }) => endShow(view.show, now)));
-      expect(viewHistory(restarted.ledger())).toMatchObject({ netCents: netOf(model), cappedCount: 1, stayedUnderCount: netOf(model) <= 60_000 ? 1 : 0 });
+      expect(viewHistory(restarted.ledger())).toMatchObject({
+        netCents: netOf(model),
+        cappedCount: 1,
+        stayedUnderCount: netOf(model) <= 60_000 ? 1 : 0,
+      });
     }),
   );
 });

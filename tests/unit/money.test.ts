@@ -57,7 +57,12 @@ test('the user’s own symbol is accepted, even one made of letters', () => {
 });
 
 test('amounts print as people write them', () => {
-  expect([15000, 1250, -3000, 123456789].map((cents) => formatMoney(cents, '$'))).toEqual(['$150', '$12.50', '−$30', '$1,234,567.89']);
+  expect([15000, 1250, -3000, 123456789].map((cents) => formatMoney(cents, '$'))).toEqual([
+    '$150',
+    '$12.50',
+    '−$30',
+    '$1,234,567.89',
+  ]);
   expect(formatMoney(-0, '$', { alwaysCents: true })).toBe('$0.00');
 });
 
@@ -80,7 +85,9 @@ test('a spread adds up, and each share is within a cent of its proportion', () =
     fc.property(fc.nat(MAX_CAP_CENTS), prices, (total, weights) => {
       const shares = spreadTotal(total, weights);
       expect(sum(shares)).toBe(total);
-      shares.forEach((share, index) => expect(Math.abs(share - (total * weights[index]) / sum(weights))).toBeLessThan(1));
+      shares.forEach((share, index) =>
+        expect(Math.abs(share - (total * weights[index]) / sum(weights))).toBeLessThan(1),
+      );
     }),
   );
 });

@@ -26,7 +26,14 @@ test.each([
 ])('searching %j', async (query, names) => {
   const app = await openApp();
   start(app, null);
-  const cards = [{ name: 'Pokégear 3.0' }, { name: "Misty's Tears" }, { name: 'Ohtani Rookie', ...PSA_10 }, { name: 'Judge Rookie' }, { name: 'Ho Oh', notes: 'Crease' }, { name: 'リザードン' }];
+  const cards = [
+    { name: 'Pokégear 3.0' },
+    { name: "Misty's Tears" },
+    { name: 'Ohtani Rookie', ...PSA_10 },
+    { name: 'Judge Rookie' },
+    { name: 'Ho Oh', notes: 'Crease' },
+    { name: 'リザードン' },
+  ];
   logDeal(app, { vendor: 'Booth A', cards: cards.map((card) => ({ price: '1', ...card })) });
   expect(searchCards(app.ledger(), query, {}).map(({ card }) => card.name)).toEqual(names);
   for (const mark of ['(', '*', '\\']) expect(searchCards(app.ledger(), mark, {})).toHaveLength(cards.length);
@@ -58,8 +65,22 @@ test('the text receipt', async () => {
   const app = await openApp();
   const show = start(app, 20000);
   app.dispatch(change((ledger, moment) => changeCap(ledger, show, 10000, moment)));
-  logDeal(app, { vendor: 'Table 114', cards: [{ name: '<b>x</b>', price: '120', ...PSA_10 }, { name: 'リザードン', price: '12.5' }] });
-  logDeal(app, { type: 'trade', vendor: 'Sam', cash: '25', cards: [{ name: 'Mew', price: '500' }, { name: 'Lugia', direction: 'in' }] });
+  logDeal(app, {
+    vendor: 'Table 114',
+    cards: [
+      { name: '<b>x</b>', price: '120', ...PSA_10 },
+      { name: 'リザードン', price: '12.5' },
+    ],
+  });
+  logDeal(app, {
+    type: 'trade',
+    vendor: 'Sam',
+    cash: '25',
+    cards: [
+      { name: 'Mew', price: '500' },
+      { name: 'Lugia', direction: 'in' },
+    ],
+  });
   logDeal(app, { type: 'sell', vendor: 'table 114', cards: [{ name: 'x'.repeat(40), price: '40' }] });
   expect(receiptText(buildReceipt(current(app), '$')).split('\n')).toEqual([
     '              Spring Expo',
@@ -103,7 +124,11 @@ test('an item is fulfilled while a card links to it, and unfiled once its folder
   start(app, null);
   app.dispatch(change((ledger, moment) => saveFolder(ledger, undefined, 'Grails', moment)));
   const [folder] = viewFolders(app.ledger());
-  app.dispatch(change((ledger, moment) => saveWish(ledger, undefined, { name: 'Mew', maxPriceCents: 2500, condition: 'any', folderId: folder.id }, moment)));
+  app.dispatch(
+    change((ledger, moment) =>
+      saveWish(ledger, undefined, { name: 'Mew', maxPriceCents: 2500, condition: 'any', folderId: folder.id }, moment),
+    ),
+  );
   const wish = () => viewWishes(app.ledger())[0];
 
   const { cards } = logDeal(app, { cards: [{ price: '30', wishlistItemId: wish().id }] });

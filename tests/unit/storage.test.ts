@@ -41,7 +41,9 @@ test('a save writes one value, of the same size at 20,000 cards as at 200', asyn
     const before = new Map(app.device.values);
     buy(app);
     await app.stored();
-    written.push([...app.device.values].filter(([key, value]) => before.get(key) !== value).map(([, value]) => value.length));
+    written.push(
+      [...app.device.values].filter(([key, value]) => before.get(key) !== value).map(([, value]) => value.length),
+    );
   }
   expect(written[0]).toHaveLength(1);
   expect(written[1]).toEqual(written[0]);
@@ -122,7 +124,9 @@ test('killed while logging, a deal is either a draft or logged, never both or ne
 
 test('killed while deleting a large show, all of it or none is deleted', async () => {
   const app = await appWith(makeHistory(1500, 1, 1500));
-  const found = await killedAtEachWrite(app, () => app.dispatch(change((ledger, { now }) => deleteShow(ledger, current(app).show, now))));
+  const found = await killedAtEachWrite(app, () =>
+    app.dispatch(change((ledger, { now }) => deleteShow(ledger, current(app).show, now))),
+  );
   const counts = found.map((one) => everyLive(one.ledger(), 'cards').length);
   expect(counts.length).toBeGreaterThan(3);
   expect(counts).toEqual([...counts.slice(1).fill(1500), 0]);
@@ -143,21 +147,33 @@ test('compaction leaves few values, and loses nothing wherever it is cut off', a
 test('merging gives the same ledger in any order, with any repeats', () => {
   const [card] = makeHistory(1).cards;
   const version = fc
-    .record({ id: fc.constantFrom('a', 'b'), dealId: fc.constantFrom('x', 'y'), priceCents: fc.nat(2), deleted: fc.boolean(), updatedAt: fc.constantFrom('2027-01-01T00:00:00.000Z', '2027-01-02T00:00:00.000Z') })
+    .record({
+      id: fc.constantFrom('a', 'b'),
+      dealId: fc.constantFrom('x', 'y'),
+      priceCents: fc.nat(2),
+      deleted: fc.boolean(),
+      updatedAt: fc.constantFrom('2027-01-01T00:00:00.000Z', '2027-01-02T00:00:00.000Z'),
+    })
     .map((fields) => ({ ...card, ...fields }));
   fc.assert(
     fc.property(fc.array(version), (cards) => {
       const atOnce = merge(EMPTY_LEDGER, { cards });
-      const singly = [...cards, ...cards].reverse().reduce((ledger, one) => merge(ledger, { cards: [one] }), EMPTY_LEDGER);
+      const singly = [...cards, ...cards]
+        .reverse()
+        .reduce((ledger, one) => merge(ledger, { cards: [one] }), EMPTY_LEDGER);
       expect(contents(singly)).toEqual(contents(atOnce));
       const inX = everyLive(atOnce, 'cards').filter(({ dealId }) => dealId === 'x');
-      for (const ledger of [atOnce, singly]) expect(where(ledger, 'cards', 'dealId', 'x').map(canonical).sort()).toEqual(inX.map(canonical).sort());
+      for (const ledger of [atOnce, singly])
+        expect(where(ledger, 'cards', 'dealId', 'x').map(canonical).sort()).toEqual(inX.map(canonical).sort());
     }),
   );
 });
 
 describe('photo files', () => {
-  const files = async (app) => (await idle(), [...app.device.files.values()].map((bytes) => Buffer.from(bytes).toString()));
+  const files = async (app) => (
+    await idle(),
+    [...app.device.files.values()].map((bytes) => Buffer.from(bytes).toString())
+  );
 
   async function withPhoto() {
     const app = await openApp();

@@ -1,0 +1,149 @@
+import { expect, test } from '@playwright/test';
+import {
+  button,
+  field,
+  fillCard,
+  openForm,
+  pickFile,
+  remaining,
+  startShow,
+  storedPhotos,
+  storedRecords,
+  tap,
+  text,
+} from '../support/browser';
+import { drawPicture, inspect, UPRIGHT } from '../support/images';
+
+async function accept(page) {
+  await tap(page, 'Use photo');
+  await expect(button(page, 'View photo')).toBeVisible({ timeout: 60_000 });
+  await expect.poll(async () => (await storedPhotos(page)).size).toBe(1);
+  const [bytes] = (await storedPhotos(page)).values();
+  expect(bytes.subarray(0, 3).toString('hex')).toBe('ffd8ff');
+  expect(bytes.includes('Exif')).toBe(false);
+  return bytes;
+}
+
+test.beforeEach(async ({ page }) => {
+  await startShow(page, '200');
+  await openForm(page);
+  await fillCard(page, 'Charizard', '50');
+});
+
+test('a denied camera is explained, offers the library, and the card still saves', async ({ page }) => {
+  await tap(page, 'Add photo');
+  await expect(text(page, 'Camera access is off')).toBeVisible();
+  await expect(button(page, 'Choose from library')).toBeVisible();
+  await tap(page, 'Continue without a photo', 'Log buy');
+  await expect(remaining(page)).toHaveText('$150');
+});
+
+test('every EXIF orientation comes out upright at 1145×1600, without its location', async ({ page }) => {
+  test.slow();
+  for (let orientation = 1; orientation <= 8; orientation++) {
+    await pickFile(page, await drawPicture(page, { width: 3024, height: 4032, orientation }));
+    expect({ orientation, ...(await inspect(page, await accept(page))) }).toEqual({
+      orientation,
+      width: 1145,
+      height: 1600,
+      colours: UPRIGHT,
+    });
+    await tap(page, 'View photo', 'Remove photo');
+    await expect.poll(async () => (await storedPhotos(page)).size).toBe(0);
+  }
+});
+
+test('a small PNG with transparency becomes a JPEG, and is not enlarged', async ({ page }) => {
+  await pickFile(
+    page,
+    await drawPicture(page, { width: 300, height: 400, type: 'image/png' }),
+    'card.png',
+    'image/png',
+  );
+  expect(await inspect(page, await accept(page))).toEqual({
+    width: 286,
+    height: 400,
+    colours: ['red', 'green', 'blue', 'black'],
+  });
+});
+
+test('a file that is no image gets a message, and the form is intact', async ({ page }) => {
+  for (const mimeType of ['image/jpeg', 'text/plain']) {
+    await pickFile(page, Buffer.from('not a picture'), 'notes.jpg', mimeType);
+    await expect(text(page, 'That file is not an image')).toBeVisible();
+    await tap(page, 'Continue without a photo');
+    await expect(field(page, 'Card name')).toHaveValue('Charizard');
+  }
+});
+
+const GRID = [0.06, 0.35, 0.65, 0.94].flatMap((y) => [0.06, 0.35, 0.65, 0.94].map((x) => [x, y]));
+
+test('what is saved is what the frame showed, after a turn, a pinch, a drag and the buttons', async ({ page }) => {
+  await pickFile(page, await drawPicture(page, { width: 1600, height: 1200 }));
+  await tap(page, 'Rotate', 'Zoom in', 'Move left');
+  const frame = await page.getByTestId('card-guide').boundingBox();
+  const [x, y] = [frame.x + frame.width / 2, frame.y + frame.height / 2];
+
+  const touch = await page.context().newCDPSession(page);
+  async function slide(fingersAt) {
+    for (let step = 0; step <= 10; step++) {
+      await touch.send('Input.dispatchTouchEvent', {
+        type: step ? 'touchMove' : 'touchStart',
+        touchPoints: fingersAt(step),
+      });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  await slide((step) => [-1, 1].map((side) => ({ id: side + 1, x: x + side * (40 + step * 8), y })));
+  await slide((step) => [{ x, y: y + step * 14 }]);
+
+  const shown = await inspect(page, await page.screenshot({ clip: frame }), GRID);
+  const saved = await inspect(page, await accept(page), GRID);
+  expect(saved.colours).toEqual(shown.colours);
+  expect([saved.colours[0], saved.colours[8], saved.colours.at(-1)]).toEqual(['blue', 'blue', 'green']);
+  expect(saved.height).toBeLessThan(1000);
+});
+
+test.describe('with the camera allowed', () => {
+  test.use({ permissions: ['camera'] });
+
+  test('one tap accepts what the guide showed, and the card keeps its photo after a restart', async ({ page }) => {
+    await tap(page, 'Add photo', 'Torch');
+    await expect(button(page, 'Torch')).toHaveAttribute('aria-pressed', 'true');
+    const [stage, guide] = await Promise.all(['stage', 'card-guide'].map((id) => page.getByTestId(id).boundingBox()));
+    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+    const frameHeight = await page.locator('video').evaluate((video) => video.videoHeight);
+    await tap(page, 'Take photo');
+    const { width, height } = await inspect(page, await accept(page));
+    expect(Math.abs(height - (frameHeight * guide.height) / stage.height)).toBeLessThanOrEqual(1);
+    expect(Math.abs(width - (height * 63) / 88)).toBeLessThanOrEqual(1);
+
+    await tap(page, 'Log buy');
+    await expect(remaining(page)).toHaveText('$150');
+    await page.reload();
+    await tap(page, /^Charizard/);
+    await expect(page.getByRole('img', { name: 'Photo of Charizard' })).toHaveJSProperty('naturalHeight', height);
+    expect([...(await storedPhotos(page)).keys()]).toEqual([(await storedRecords(page)).cards[0].photoPath]);
+  });
+
+  test('a retaken or abandoned photo leaves no file behind', async ({ page }) => {
+    await tap(page, 'Add photo', 'Take photo');
+    await accept(page);
+    await tap(page, 'View photo', 'Retake', 'Take photo');
+    await accept(page);
+    await tap(page, 'Back', 'Discard');
+    await expect.poll(async () => (await storedPhotos(page)).size).toBe(0);
+  });
+
+  test('killed while the camera is open, the draft is back and the cap unchanged', async ({ page, context }) => {
+    await tap(page, 'Add photo');
+    await expect(button(page, 'Take photo')).toBeVisible();
+    await page.close();
+    const relaunched = await context.newPage();
+    await relaunched.goto('/');
+    await expect(remaining(relaunched)).toHaveText('$200');
+    await tap(relaunched, 'Resume deal');
+    await expect(field(relaunched, 'Card name')).toHaveValue('Charizard');
+    await expect(field(relaunched, 'Price')).toHaveValue('50');
+  });
+});
