@@ -7,7 +7,7 @@ import { useAsk } from '@/components/ui/Dialog';
 import { ButtonRow, Panel, Row } from '@/components/ui/Layout';
 import { MissingPage } from '@/components/ui/MissingPage';
 import { Page } from '@/components/ui/Page';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { useLedger } from '@/components/ui/use-ledger';
 import { describeMove } from '@/constants/labels';
@@ -93,7 +93,7 @@ export function CardDetailScreen({ cardId }: { cardId: string }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { alignSelf: 'center', width: 240 },
+  photo: { alignSelf: 'center', width: 200 },
   facts: { gap: space.medium },
   fact: { alignItems: 'flex-start', gap: space.gutter },
   value: { flex: 1, textAlign: 'right' },

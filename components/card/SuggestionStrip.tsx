@@ -40,7 +40,7 @@ export function SuggestionStrip({ entry, offering, onPick }: Props) {
     return (
       <View style={[styles.item, styles.tip]}>
         <Icon name="flash-outline" size={18} tint={colour.faint} />
-        <Lines title="One line works too" detail={`Charizard psa 10 ${notation.symbol}120`} tint={colour.faint} />
+        <Lines title="One line works too" detail={`Try “Lapras psa 9 ${notation.symbol}45”`} tint={colour.faint} />
       </View>
     );
   }

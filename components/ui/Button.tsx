@@ -12,6 +12,9 @@ interface Props extends TapProps {
   tint?: string;
 }
 
+/** Labels grow less than other text, so that buttons riding on the keyboard leave room for the field. */
+const LARGEST_LABEL = 1.4;
+
 const TINTS = { main: colour.ink, plain: colour.ink, quiet: colour.accent, danger: colour.bad };
 
 export function Button({ label, kind = 'plain', icon, tint = TINTS[kind], style, ...rest }: Props) {
@@ -26,7 +29,13 @@ export function Button({ label, kind = 'plain', icon, tint = TINTS[kind], style,
         />
       )}
       {icon && <Icon name={icon} size={20} tint={tint} />}
-      <Text variant={kind === 'quiet' ? 'strong' : 'action'} tint={tint} centred style={styles.label}>
+      <Text
+        variant={kind === 'quiet' ? 'strong' : 'action'}
+        tint={tint}
+        centred
+        maxFontSizeMultiplier={LARGEST_LABEL}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tap>

@@ -36,7 +36,7 @@ export function ButtonRow({ children, weights = [] }: { children: ReactNode; wei
 export function SectionHead({ label, children }: { label: string; children?: ReactNode }) {
   return (
     <Row style={styles.section}>
-      <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
+      <Text variant="section" role="heading" aria-level={2} maxFontSizeMultiplier={1.5} style={styles.fill}>
         {label}
       </Text>
       {children}

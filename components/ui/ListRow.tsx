@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { Fill, Row } from './Layout';
 import { Tap } from './Tap';
@@ -18,29 +18,34 @@ interface Props {
   action?: ReactNode;
 }
 
+/** With large text the amount moves under the words, which then wrap in full. */
 export function ListRow({ title, detail, lead, amount, amountTint, amountNote, onPress, action }: Props) {
+  const stacked = useWindowDimensions().fontScale > 1.3;
+  const lines = stacked ? undefined : 2;
+  const figures = amount !== undefined && (
+    <View style={!stacked && styles.figures}>
+      <Text variant="amount" tint={amountTint}>
+        {amount}
+      </Text>
+      {amountNote && <Text variant="note">{amountNote}</Text>}
+    </View>
+  );
   return (
     <Row>
       <Tap onPress={onPress} style={styles.row}>
         {lead}
         <Fill style={styles.lines}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={lines}>
             {title}
           </Text>
           {detail && (
-            <Text variant="note" numberOfLines={2}>
+            <Text variant="note" numberOfLines={lines}>
               {detail}
             </Text>
           )}
+          {stacked && figures}
         </Fill>
-        {amount !== undefined && (
-          <View style={styles.figures}>
-            <Text variant="amount" tint={amountTint}>
-              {amount}
-            </Text>
-            {amountNote && <Text variant="note">{amountNote}</Text>}
-          </View>
-        )}
+        {!stacked && figures}
       </Tap>
       {action}
     </Row>
