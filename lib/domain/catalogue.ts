@@ -1,7 +1,9 @@
-import type { Ledger } from './ledger';
+import { everyLive, type Ledger } from './ledger';
 import type { Card, Deal } from './records';
-import { viewShows, type PlacedCard, type ShowView } from './show-view';
-import { searchable } from './words';
+import { viewShow, type PlacedCard, type ShowView } from './show-view';
+import { searchable, type Matcher } from './words';
+
+type Searched = 'name' | 'text';
 
 /** A card in the list of every card logged. Its search text is worked out when first needed, then kept. */
 export class Listing implements PlacedCard {
@@ -25,21 +27,36 @@ export class Listing implements PlacedCard {
   }
 }
 
-const listed = new WeakMap<ShowView, Listing[]>();
+/** A show's cards, newest first, with their search text joined so that one test can rule out the whole show. */
+class Shelf {
+  readonly listings: Listing[];
+  private readonly joined: Partial<Record<Searched, string>> = {};
 
-/** A show's cards, newest first. Kept until the show changes, so a save leaves other shows' listings alone. */
-export function listingsOf(view: ShowView): Listing[] {
-  let listings = listed.get(view);
-  if (!listings) {
-    listings = view.deals
-      .flatMap(({ deal, cards, vendorKey }) => cards.map((card) => new Listing(card, deal, view.show, vendorKey)))
+  constructor({ deals, show }: ShowView) {
+    this.listings = deals
+      .flatMap(({ deal, cards, vendorKey }) => cards.map((card) => new Listing(card, deal, show, vendorKey)))
       .reverse();
-    listed.set(view, listings);
   }
-  return listings;
+
+  matching(part: Searched, matches: Matcher | undefined): Listing[] {
+    if (!matches) return this.listings;
+    const whole = (this.joined[part] ??= this.listings.map((listing) => listing[part]).join('\n'));
+    return matches(whole) ? this.listings.filter((listing) => matches(listing[part])) : [];
+  }
+}
+
+const shelves = new WeakMap<ShowView, Shelf>();
+
+/** The cards of a show that match, newest first. The work is kept until the show changes. */
+export function listingsOf(view: ShowView, matches?: Matcher, part: Searched = 'text'): Listing[] {
+  const shelf = shelves.get(view) ?? new Shelf(view);
+  shelves.set(view, shelf);
+  return shelf.matching(part, matches);
 }
 
 /** Works out one show's search text per step, so that idle time can do it ahead of the first keystroke. */
-export function* prepareSearch(ledger: Ledger): Generator<string[]> {
-  for (const view of viewShows(ledger)) yield listingsOf(view).map((listing) => listing.text);
+export function* prepareSearch(ledger: Ledger): Generator<unknown> {
+  for (const show of everyLive(ledger, 'shows')) {
+    yield (['name', 'text'] as const).map((part) => listingsOf(viewShow(ledger, show), () => false, part));
+  }
 }

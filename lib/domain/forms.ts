@@ -55,7 +55,9 @@ export function capForm(noBudget: boolean, notation: Notation) {
 
 export const showDetailsForm = z.object({
   name: requiredLine(MAX_LENGTH.showName, 'Enter the show’s name.'),
-  date: typed<string>((day) => (daySchema.safeParse(day).success ? { value: day } : { problem: 'Choose the show’s date.' })),
+  date: typed<string>((day) =>
+    daySchema.safeParse(day).success ? { value: day } : { problem: 'Choose the show’s date.' },
+  ),
   venue: optionalText(MAX_LENGTH.venue),
 });
 

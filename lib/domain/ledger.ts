@@ -71,12 +71,15 @@ function indexWriter<T extends RecordOf[Kind]>(original: Shards<readonly T[]>, f
   const keyOf = (record: T | undefined) =>
     record && !record.deleted ? (record[field as keyof T] as string | undefined) : undefined;
 
+  const copies = new Map<string, T[]>();
   const writable = (key: string): T[] => {
-    const list = lookUp(index.shards, key);
-    if (list && list !== lookUp(original, key)) return list as T[];
-    const copy = list ? list.slice() : [];
-    index.set(key, copy);
-    return copy;
+    let list = copies.get(key);
+    if (!list) {
+      list = lookUp(original, key)?.slice() ?? [];
+      copies.set(key, list);
+      index.set(key, list);
+    }
+    return list;
   };
 
   const replace = (previous: T | undefined, next: T) => {

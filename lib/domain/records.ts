@@ -107,8 +107,9 @@ export type Direction = Card['direction'];
 /** Records by kind: the unit in which they are changed, stored and synced. */
 export type RecordSet = { readonly [K in Kind]?: readonly RecordOf[K][] };
 
-export const recordSetSchema = z.strictObject(
-  Object.fromEntries(KINDS.map((kind) => [kind, z.optional(z.array(recordSchemas[kind]))])),
+/** Compiled, because a launch checks every stored record against it. */
+export const recordSetSchema = z.compile(
+  z.strictObject(Object.fromEntries(KINDS.map((kind) => [kind, z.optional(z.array(recordSchemas[kind]))]))),
 ) as z.ZodMiniType<RecordSet>;
 
 /** Builds a set kind by kind, leaving out the empty kinds. */

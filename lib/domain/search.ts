@@ -30,10 +30,9 @@ export function searchCards(ledger: Ledger, query: string, filters: CardFilters)
   for (const view of viewShows(ledger)) {
     const { id, date } = view.show;
     if ((showId && id !== showId) || (fromDay && date < fromDay) || (toDay && date > toDay)) continue;
-    for (const listing of listingsOf(view)) {
+    for (const listing of listingsOf(view, matches)) {
       const { card, deal } = listing;
       if (
-        (!matches || matches(listing.text)) &&
         (!type || deal.type === type) &&
         (!condition || card.condition === condition) &&
         (!vendor || listing.vendorKey === vendor) &&

@@ -7,7 +7,7 @@ import { readOneLine } from './one-line';
 import type { WishlistItem } from './records';
 import { viewShows } from './show-view';
 import { viewWishes } from './wishlist';
-import { searchable, wordMatcher } from './words';
+import { searchable, wordMatcher, type Matcher } from './words';
 
 export interface Suggestion {
   key: string;
@@ -46,8 +46,6 @@ function fromLine(typed: string, notation: Notation): Suggestion | undefined {
   };
 }
 
-type Matcher = (text: string) => boolean;
-
 function fromWishlist(ledger: Ledger, matches: Matcher, symbol: string): Suggestion[] {
   return viewWishes(ledger)
     .filter((wish) => !wish.fulfilledCardId && matches(searchable(wish.name)))
@@ -65,9 +63,9 @@ function fromWishlist(ledger: Ledger, matches: Matcher, symbol: string): Suggest
 function fromHistory(ledger: Ledger, entry: Entry, matches: Matcher, symbol: string): Suggestion[] {
   const found = new Map<string, Suggestion>();
   for (const view of viewShows(ledger)) {
-    for (const listing of listingsOf(view)) {
+    for (const listing of listingsOf(view, matches, 'name')) {
       const { card, deal, show } = listing;
-      if (!matches(listing.name) || card.id === entry.id) continue;
+      if (card.id === entry.id) continue;
       if (entry.direction === 'out' && card.direction === 'out') continue;
       const key = `${listing.name} ${describeCondition(card)}`;
       if (found.has(key)) continue;

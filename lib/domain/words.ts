@@ -19,11 +19,13 @@ export function searchable(text: string): string {
   return fold(text, '');
 }
 
+export type Matcher = (text: string) => boolean;
+
 /**
  * A test for searchable text: every word of the query must be in it, in any order.
  * "Ho-Oh" also finds "Ho Oh". A query with no words gives no test.
  */
-export function wordMatcher(query: string): ((text: string) => boolean) | undefined {
+export function wordMatcher(query: string): Matcher | undefined {
   const words = query
     .split(/\s+/)
     .map((word) => ({ joined: searchable(word).trim(), spaced: fold(word, ' ').trim() }))

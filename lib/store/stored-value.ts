@@ -11,7 +11,9 @@ export function encode(data: unknown): string {
 
 function decode<T>(text: string | undefined, schema: z.ZodMiniType<T>): T | undefined {
   try {
-    return schema.parse(envelope.parse(JSON.parse(text ?? '')).data);
+    const { data } = envelope.parse(JSON.parse(text ?? ''));
+    // Validating in place spares a launch a second copy of every record.
+    return z.validate(schema, data) ? (data as T) : undefined;
   } catch {
     return undefined;
   }
