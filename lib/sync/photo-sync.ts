@@ -1,21 +1,18 @@
 import * as z from 'zod/mini';
-import { everyLive, where } from '@/lib/domain/ledger';
-import { photosIn } from '@/lib/store/photos';
-import { photosArrived } from '@/lib/store/slices';
+import { where } from '@/lib/domain/ledger';
+import { photosArrived, type State } from '@/lib/store/slices';
 import type { Thunk } from '@/lib/store/store';
 import { encode, readValues } from '@/lib/store/stored-value';
 import type { Progress } from '@/lib/store/sync-slice';
 import type { SyncStore } from './sync-store';
 
-const livePhotos = (): Thunk<Set<string>> => (_dispatch, getState) =>
-  new Set(photosIn({ cards: everyLive(getState().ledger, 'cards') }));
+const isLive = ({ ledger }: State, path: string) => where(ledger, 'cards', 'photoPath', path).length > 0;
 
 export const uploadPhotos =
   (cloud: SyncStore): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { photos }) => {
-    const here = new Set(await photos.list());
-    for (const path of dispatch(livePhotos())) {
-      const bytes = here.has(path) && !cloud.holdsPhoto(path) && (await photos.read(path));
+  async (_dispatch, getState, { photos }) => {
+    for (const path of await photos.list()) {
+      const bytes = isLive(getState(), path) && !cloud.holdsPhoto(path) && (await photos.read(path));
       if (bytes) await cloud.putPhoto(path, bytes);
     }
   };
@@ -25,8 +22,7 @@ export const downloadPhotos =
   (cloud: SyncStore, onProgress: (progress: Progress) => void): Thunk<Promise<Progress>> =>
   async (dispatch, getState, { photos }) => {
     const here = new Set(await photos.list());
-    const live = dispatch(livePhotos());
-    const wanted = cloud.photoPaths().filter((path) => live.has(path) && !here.has(path));
+    const wanted = cloud.photoPaths().filter((path) => isLive(getState(), path) && !here.has(path));
     let done = 0;
     let late = 0;
     for (const path of wanted) {
@@ -37,7 +33,7 @@ export const downloadPhotos =
         continue;
       }
       done += 1;
-      if (where(getState().ledger, 'cards', 'photoPath', path).length === 0) continue;
+      if (!isLive(getState(), path)) continue;
       await photos.write(path, bytes);
       dispatch(photosArrived());
     }
@@ -52,10 +48,11 @@ const MOST_WATCHED = 1500;
 /** Removes cloud photos that this phone has seen without a live card for 30 days. Needs every record to be here. */
 export const sweepPhotos =
   (cloud: SyncStore, recordsComplete: boolean): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { disk, now }) => {
+  async (_dispatch, getState, { disk, now }) => {
     const stored = (await readValues(disk, [UNUSED_KEY], z.record(z.string(), z.number()))).get(UNUSED_KEY) ?? {};
-    const live = dispatch(livePhotos());
-    const unused = cloud.photoPaths().filter((path) => !live.has(path) && (recordsComplete || path in stored));
+    const unused = cloud
+      .photoPaths()
+      .filter((path) => !isLive(getState(), path) && (recordsComplete || path in stored));
     const watched = unused
       .sort()
       .slice(0, MOST_WATCHED)

@@ -32,7 +32,10 @@ export function createMoves({ pick, below, chance, uuid }, photos) {
     logDeal(app, { type: pick(['buy', 'sell']), cards: Array.from({ length: 1 + below(2) }, card) });
   }
 
-  const reprice = editOne('cards', (card, { now }) => ({ cards: [revise(card, { priceCents: below(9000) }, now)] }));
+  // With its clock set far back, a phone stamps an edit 1 ms after the last, and so ties with another that does too.
+  const reprice = editOne('cards', (card, { now }) => ({
+    cards: [revise(card, { priceCents: below(9000) }, chance(0.6) ? 0 : now)],
+  }));
 
   async function importBackup(app) {
     const backup = pick(backups);
