@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack } from '@/components/ui/navigation';
 import { openSystemSettings } from '@/lib/platform/permissions';
 
 const SETTINGS = openSystemSettings ? 'the phone’s settings' : 'the browser’s site settings';

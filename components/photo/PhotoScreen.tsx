@@ -6,7 +6,7 @@ import { useDraft } from '@/components/deal/use-draft';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/Layout';
 import { Page } from '@/components/ui/Page';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack } from '@/components/ui/navigation';
 import { space } from '@/constants/theme';
 import { attachPhoto, typeCard } from '@/lib/store/drafts';
 import { useAppDispatch } from '@/lib/store/hooks';

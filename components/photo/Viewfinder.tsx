@@ -1,10 +1,10 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack } from '@/components/ui/navigation';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colour, radius, size, space } from '@/constants/theme';
@@ -27,6 +27,9 @@ async function takePicture(camera: CameraView, triesLeft = FRAME_TRIES): Promise
   }
 }
 
+/** A tilted phone stores a landscape picture although its preview stayed portrait. A webcam shows what it stores. */
+const turnsToPreview = ({ width, height }: Picture) => (Platform.OS !== 'web' && width > height ? 1 : 0);
+
 interface Props {
   slab: boolean;
   onPicture: (picture: Picture, framing: Framing) => void;
@@ -45,7 +48,7 @@ export function Viewfinder({ slab, onPicture, onLibrary, onFailure }: Props) {
     if (!camera.current || !stage) return;
     setReady(false);
     takePicture(camera.current).then(
-      (picture) => onPicture(picture, framingOfGuide(picture, stage.space, stage.guide)),
+      (picture) => onPicture(picture, framingOfGuide(picture, stage.space, stage.guide, turnsToPreview(picture))),
       onFailure,
     );
   };

@@ -1,10 +1,14 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { colour, face, space } from '@/constants/theme';
 import type { ReceiptLine } from '@/lib/domain/receipt';
 import { isCentred, TAG_COLUMNS } from '@/lib/domain/receipt-print';
 
 /** The height of a row in an image of the receipt. */
 export const PRINTED_ROW_HEIGHT = 18;
+
+/** The font would join a name's "->" or "!=" into one sign. Phones have no style to stop that, so a non-joiner does. */
+const unjoined = (text: string) =>
+  Platform.OS === 'web' ? text : text.replace(/[!-/:-@[-`{-~](?=[!-/:-@[-`{-~])/g, '$&\u200c');
 
 /** One line of a receipt. A printed line is already wrapped, and has a fixed size whatever the phone's text size. */
 export function PaperLine({ line, printed }: { line: ReceiptLine; printed?: boolean }) {
@@ -34,7 +38,7 @@ export function PaperLine({ line, printed }: { line: ReceiptLine; printed?: bool
         </Text>
       )}
       <Text {...scaling} style={[ink, styles.text, isCentred(line) && styles.centred]}>
-        {text}
+        {unjoined(text)}
       </Text>
       {amount && (
         <Text {...scaling} style={[ink, styles.amount]}>
@@ -49,8 +53,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   spaced: { paddingVertical: 3 },
   printed: { height: PRINTED_ROW_HEIGHT },
-  // Ligatures would turn a name's "->" or "!=" into other signs.
-  ink: { fontFamily: face.mono, fontSize: 13, color: colour.paperInk, fontVariant: ['no-contextual'] },
+  ink: {
+    fontFamily: face.mono,
+    fontSize: 13,
+    color: colour.paperInk,
+    fontVariant: Platform.select({ web: ['no-contextual'] }),
+  },
   bold: { fontFamily: face.monoBold },
   large: { fontSize: 18 },
   small: { fontSize: 11, lineHeight: PRINTED_ROW_HEIGHT },

@@ -5,6 +5,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { MissingPage } from '@/components/ui/MissingPage';
+import { goToShow } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
 import { Tap } from '@/components/ui/Tap';
 import { useLedger } from '@/components/ui/use-ledger';
@@ -42,7 +43,7 @@ export function ReceiptScreen({ showId }: { showId: string }) {
   const reopen = async () => {
     if (!(await makeWay('reopen'))) return;
     dispatch(change((ledger, { now }) => reopenShow(ledger, view.show, now)));
-    router.dismissTo('/');
+    goToShow();
   };
 
   return (

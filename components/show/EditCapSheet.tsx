@@ -23,10 +23,14 @@ export function EditCapSheet({ show, onClose }: { show: Show; onClose: () => voi
     onClose();
   };
   return (
-    <Sheet title="Edit cap" onClose={onClose} footer={<Button label="Save" kind="main" onPress={save} />}>
+    <Sheet
+      title="Edit cap"
+      onClose={onClose}
+      onShown={() => form.focus('cap')}
+      footer={<Button label="Save" kind="main" onPress={save} />}
+    >
       <CapFields
         {...form.text('cap')}
-        autoFocus
         onSubmitEditing={save}
         noBudget={form.typed.noBudget}
         onNoBudget={(noBudget) => form.set({ noBudget })}

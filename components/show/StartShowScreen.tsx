@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useBegin } from '@/components/deal/use-begin';
 import { Button } from '@/components/ui/Button';
+import { goToShow } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
 import { useForm } from '@/components/ui/use-form';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
@@ -34,7 +35,7 @@ export function StartShowScreen({ wishId }: { wishId?: string }) {
     const { cap, ...details } = values;
     dispatch(change((ledger, moment) => startShow(ledger, { ...details, capCents: cap }, moment)));
     const [show] = dispatch((_, getState) => activeShows(getState().ledger));
-    leave(() => (wish && show ? begin.wish(show.id, wish, router.replace) : router.dismissTo('/')));
+    leave(() => (wish && show ? begin.wish(show.id, wish, router.replace) : goToShow()));
   };
 
   return (

@@ -9,12 +9,16 @@ import { FieldFrame } from './FieldFrame';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
+const INLINE = Platform.OS === 'ios';
+
 /** Opens the system's calendar: in the page on iOS, and as a dialog on Android. */
 export function DayField({ label, value, onChangeText, problem, clearable }: DayFieldProps) {
   const [shown, setShown] = useState<Date>();
   const text = value ? formatDay(value) : 'Any';
   const toggle = () => {
     Keyboard.dismiss();
+    // The calendar reports only a change, so the day it opens on has to be taken now.
+    if (INLINE && !shown && !value) onChangeText(dayOf(new Date()));
     setShown(shown ? undefined : value ? startOf(value) : new Date());
   };
   return (
@@ -31,11 +35,11 @@ export function DayField({ label, value, onChangeText, problem, clearable }: Day
         <DateTimePicker
           value={shown}
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display={INLINE ? 'inline' : 'default'}
           themeVariant="dark"
           accentColor={colour.accent}
           onValueChange={(_event, date) => {
-            setShown(undefined);
+            setShown(INLINE ? date : undefined);
             onChangeText(dayOf(date));
           }}
           onDismiss={() => setShown(undefined)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, radius, size, space } from '@/constants/theme';
 import { IconButton } from './Button';
@@ -13,15 +13,27 @@ interface Props {
   onClose: () => void;
   /** For a question, whose buttons already include a way out. */
   hideClose?: boolean;
+  /** The moment to focus a field. In a modal, autoFocus selects nothing on iOS and raises no keyboard on Android. */
+  onShown?: () => void;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
+/** Android gives a modal's window the focus a little after showing it. */
+const WINDOW_FOCUS_MS = Platform.OS === 'android' ? 100 : 0;
+
 /** Rises from the bottom, where a thumb can reach it. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, hideClose, footer, children }: Props) {
+export function Sheet({ title, onClose, hideClose, onShown, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      onShow={() => onShown && setTimeout(onShown, WINDOW_FOCUS_MS)}
+    >
       <KeyboardShrink style={[styles.scrim, { paddingTop: insets.top + space.large }]}>
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.gutter }]}>
           <View style={styles.handle} />

@@ -8,7 +8,14 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tint, centred, style, ...rest }: Props) {
-  return <NativeText style={[styles[variant], tint ? { color: tint } : null, centred && CENTRED, style]} {...rest} />;
+  return (
+    <NativeText
+      // React Native maps aria-live only on views.
+      accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[styles[variant], tint ? { color: tint } : null, centred && CENTRED, style]}
+      {...rest}
+    />
+  );
 }
 
 const CENTRED = { textAlign: 'center' } as const;

@@ -22,12 +22,12 @@ export function FolderSheet({ folder, onClose }: { folder?: WishlistFolder; onCl
     <Sheet
       title={folder ? 'Rename folder' : 'New folder'}
       onClose={onClose}
+      onShown={() => form.focus('name')}
       footer={<Button label="Save" kind="main" onPress={save} />}
     >
       <Field
         {...form.text('name')}
         label="Folder name"
-        autoFocus
         enterKeyHint="done"
         limit={MAX_LENGTH.folderName}
         onSubmitEditing={save}

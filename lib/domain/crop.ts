@@ -75,9 +75,10 @@ export function turn(picture: Size, { turns, zoom, x, y }: Framing): Framing {
 }
 
 /** What a centred guide showed, when the picture filled the viewfinder and was cut off at its edges. */
-export function framingOfGuide(picture: Size, viewfinder: Size, guide: Size): Framing {
-  const scale = Math.max(viewfinder.width / picture.width, viewfinder.height / picture.height);
-  return contain(picture, { ...CENTRED, zoom: (cardWithin(picture).height * scale) / guide.height });
+export function framingOfGuide(picture: Size, viewfinder: Size, guide: Size, turns = 0): Framing {
+  const seen = turned(picture, turns);
+  const scale = Math.max(viewfinder.width / seen.width, viewfinder.height / seen.height);
+  return contain(picture, { ...CENTRED, turns, zoom: (cardWithin(seen).height * scale) / guide.height });
 }
 
 export interface CropPlan {

@@ -17,6 +17,11 @@ export async function measurePicture(uri: string): Promise<Size> {
 
 /** Deletes the app's own temporary copy of a picture, which may still hold its location. */
 export function discardPicture(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  // Android's picker can hand back the user's own file, as a content address.
+  if (!uri.startsWith('file:')) return;
+  try {
+    new File(uri).delete();
+  } catch {
+    // It is already gone, or the system will clear it from the cache.
+  }
 }

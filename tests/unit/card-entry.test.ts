@@ -134,5 +134,9 @@ describe('crop', () => {
     const size = { width: 3000, height: 4000 };
     const framing = framingOfGuide(size, { width: 400, height: 800 }, { width: 315, height: 440 });
     expect(planCrop(size, framing).area).toEqual({ originX: 713, originY: 900, width: 1575, height: 2200 });
+
+    const sideways = turned(size, 1);
+    const turnedBack = framingOfGuide(sideways, { width: 400, height: 800 }, { width: 315, height: 440 }, 1);
+    expect(planCrop(sideways, turnedBack)).toEqual({ ...planCrop(size, framing), degrees: 90 });
   });
 });
