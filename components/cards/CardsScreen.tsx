@@ -29,7 +29,7 @@ function Results({ found, search }: { found: Listing[]; search: string }) {
       ref={list}
       data={found.slice(0, rows)}
       keyExtractor={({ card }) => card.id}
-      onEndReached={() => setGrown({ search, rows: rows * 2 })}
+      onEndReached={() => rows < found.length && setGrown({ search, rows: rows * 2 })}
       onEndReachedThreshold={3}
       renderItem={({ item: { card, deal, show } }) => (
         <LoggedCardRow card={card} deal={deal} place={`${deal.vendor} · ${show.name}`} />

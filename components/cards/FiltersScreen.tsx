@@ -4,7 +4,7 @@ import { AmountField } from '@/components/ui/Field';
 import { Button } from '@/components/ui/Button';
 import { Columns, SectionHead } from '@/components/ui/Layout';
 import { Page } from '@/components/ui/Page';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack } from '@/components/ui/navigation';
 import { PickerField } from '@/components/ui/PickerField';
 import type { Option } from '@/components/ui/Segments';
 import { useForm } from '@/components/ui/use-form';

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import { useAsk } from '@/components/ui/Dialog';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack, goToShow } from '@/components/ui/navigation';
 import type { Draft } from '@/lib/domain/draft';
 import { feelSaved, feelWarning } from '@/lib/platform/haptics';
 import { effectOfDraft, saveDraft } from '@/lib/store/drafts';
@@ -22,6 +21,6 @@ export function useSaveDeal(leave: (go: () => void) => void) {
     }
     if (!dispatch(saveDraft(id))) return;
     feelSaved();
-    leave(scope === 'new' ? () => router.dismissTo('/') : goBack);
+    leave(scope === 'new' ? goToShow : goBack);
   };
 }

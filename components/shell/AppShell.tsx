@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { FiltersHost } from '@/components/cards/FiltersHost';
 import { DialogHost } from '@/components/ui/Dialog';
 import { KeyboardRoot } from '@/components/ui/keyboard';
+import '@/components/ui/use-browser-back';
 import { fontFiles } from '@/constants/fonts';
 import { colour, size } from '@/constants/theme';
 import { device } from '@/lib/platform/device';

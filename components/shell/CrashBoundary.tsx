@@ -21,6 +21,7 @@ export function CrashScreen({
         <EmptyState
           icon="warning-outline"
           title={title}
+          level={1}
           help="Nothing has been erased. If trying again does not help, restart the app."
         >
           <Button label="Try again" kind="main" onPress={onRetry} />

@@ -1,7 +1,4 @@
+import { captureRef } from 'react-native-view-shot';
 import type * as Phone from './capture';
 
-/** The library is large in a browser, so it loads when first needed. */
-export const captureView: typeof Phone.captureView = async (view) => {
-  const { captureRef } = await import('react-native-view-shot');
-  return captureRef(view, { format: 'png', result: 'data-uri' });
-};
+export const captureView: typeof Phone.captureView = (view) => captureRef(view, { format: 'png', result: 'data-uri' });

@@ -1,19 +1,15 @@
 import type { FileEntry } from '@zip.js/zip.js';
+// This build has no WebAssembly, so it fetches nothing.
+import { BlobReader, BlobWriter, TextReader, ZipReader, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 import type { ZipEntry, Zips } from './backup-types';
 import { photoBlob } from './photo-files.web';
 
-/** The library is large, so it loads when first needed. This build has no WebAssembly. */
-async function loadLibrary() {
-  const library = await import('@zip.js/zip.js/index-native.cjs');
-  library.configure({ useWebWorkers: false });
-  return library;
-}
+const OPTIONS = { useWebWorkers: false };
 
 /** Staging is a set of blobs, which the browser may keep on disk. */
 export const zips: Zips = {
   async pack({ path, text }, photoPaths, onProgress) {
-    const { BlobReader, BlobWriter, TextReader, ZipWriter } = await loadLibrary();
-    const writer = new ZipWriter(new BlobWriter('application/zip'));
+    const writer = new ZipWriter(new BlobWriter('application/zip'), OPTIONS);
     await writer.add(path, new TextReader(text));
     await writer.add('photos/', undefined, { directory: true });
     for (const [index, photoPath] of photoPaths.entries()) {
@@ -26,10 +22,11 @@ export const zips: Zips = {
   },
 
   async open(uri) {
-    const { BlobReader, BlobWriter, ZipReader } = await loadLibrary();
     const source = new BlobReader(await (await fetch(uri)).blob());
     // Unsafe names are let through here so that the one check of paths can name them.
-    const listed = await new ZipReader(source).getEntries({ filenameValidation: 'tolerant' }).catch(() => undefined);
+    const listed = await new ZipReader(source, OPTIONS)
+      .getEntries({ filenameValidation: 'tolerant' })
+      .catch(() => undefined);
     if (!listed) return undefined;
     const originals = new Map<ZipEntry, unknown>(
       listed.map((entry) => [

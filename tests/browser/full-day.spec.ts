@@ -57,6 +57,8 @@ test('a full day with no signal: 25 deals, photos, mistakes, a restart, the rece
       await context.setOffline(false);
       await page.goto('/');
       await expect(remaining(page)).toHaveText(dollars(cap - net));
+      await page.waitForLoadState('networkidle');
+      await context.setOffline(true);
       await tap(page, 'Resume deal');
     }
 

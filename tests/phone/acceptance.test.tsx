@@ -23,6 +23,11 @@ import {
 
 const openTab = (name) => press(button(name, 'tab'));
 
+// With no cloud account, nothing that these tests do may touch the network.
+const network = { fetch: jest.fn(), XMLHttpRequest: jest.fn(), WebSocket: jest.fn() };
+beforeAll(() => Object.assign(globalThis, network));
+afterEach(() => Object.values(network).forEach((way) => expect(way).not.toHaveBeenCalled()));
+
 test('checks 1 to 4: the cap counts down, warns and recovers, and is there after a restart', async () => {
   await install();
   expect(screen.getByText('No show in progress')).toBeVisible();
