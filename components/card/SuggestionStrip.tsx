@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Strip } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
@@ -33,7 +34,8 @@ interface Props {
 
 /** The tip and the suggestions are the same height, so no field moves when one replaces the other. */
 export function SuggestionStrip({ entry, offering, onPick }: Props) {
-  const ledger = useLedger();
+  // The history as it was when the form opened, so that a save does not search it again on the way out.
+  const [ledger] = useState(useLedger());
   const notation = useNotation();
   const suggestions = offering ? suggestCards(ledger, entry, notation) : [];
   if (suggestions.length === 0) {

@@ -23,6 +23,13 @@ void preventAutoHideAsync();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colour.page, primary: colour.accent } };
 
+const PAGES = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // In a browser this keeps the page below laid out, so that returning to a list does not build it again.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 function Pages() {
   const retry = useLaunch();
   useUndoTimer();
@@ -40,7 +47,7 @@ function Pages() {
   if (phase === 'failed') return <CrashScreen title="Your data could not be opened" onRetry={retry} />;
   return (
     <CrashBoundary>
-      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <Stack screenOptions={PAGES} />
     </CrashBoundary>
   );
 }

@@ -1,9 +1,11 @@
 import { BlurView } from 'expo-blur';
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { UNSEEN } from '@/components/ui/unseen';
 import { colour, size, space } from '@/constants/theme';
 
 const TABS = [
@@ -17,8 +19,12 @@ const TABS = [
 const BLURRED = Platform.OS === 'ios';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const covered = !useIsFocused();
   return (
-    <View role="navigation" style={[styles.bar, !BLURRED && styles.solid, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, !BLURRED && styles.solid, { paddingBottom: insets.bottom }, covered && UNSEEN]}
+    >
       {BLURRED && <BlurView tint="dark" intensity={80} style={StyleSheet.absoluteFill} />}
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, size, space } from '@/constants/theme';
 import { useAppSelector } from '@/lib/store/hooks';
@@ -8,6 +8,7 @@ import { KeyboardDock, KeyboardScroll } from './keyboard';
 import { PageHeader } from './PageHeader';
 import { StorageNotices } from './StorageNotices';
 import { UndoBar } from './UndoBar';
+import { UNSEEN } from './unseen';
 
 interface Props {
   title: string;
@@ -23,9 +24,6 @@ interface Props {
 
 /** How much of the bottom of a page's content lies under the tab bar or the home bar. */
 export const Clearance = createContext(0);
-
-/** A browser keeps the other tabs under the current one, where the Tab key would still reach them. */
-const UNSEEN = Platform.select({ web: { visibility: 'hidden' } }) as ViewStyle | undefined;
 
 /** Owns what every screen needs: insets, header, keyboard, storage warnings and Undo. */
 export function Page({ title, kind = 'page', action, footer, scrolls = true, children }: Props) {
