@@ -4,7 +4,7 @@ import type { ReceiptLine } from '@/lib/domain/receipt';
 import { isCentred, TAG_COLUMNS } from '@/lib/domain/receipt-print';
 
 /** The height of a row in an image of the receipt. */
-export const PRINTED_ROW_HEIGHT = 18;
+const PRINTED_ROW_HEIGHT = 18;
 
 /** The font would join a name's "->" or "!=" into one sign. Phones have no style to stop that, so a non-joiner does. */
 const unjoined = (text: string) =>

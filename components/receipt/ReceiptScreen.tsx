@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { EditShowButton } from '@/components/show/EditShowButton';
 import { useMakeWay } from '@/components/show/use-make-way';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { MissingPage } from '@/components/ui/MissingPage';
@@ -9,7 +10,7 @@ import { goToShow } from '@/components/ui/navigation';
 import { Page } from '@/components/ui/Page';
 import { Tap } from '@/components/ui/Tap';
 import { useLedger } from '@/components/ui/use-ledger';
-import { cardPage, editShowPage, receiptPage } from '@/constants/routes';
+import { cardPage, receiptPage } from '@/constants/routes';
 import { colour, space } from '@/constants/theme';
 import { reopenShow } from '@/lib/domain/edits';
 import { buildReceipt, type ReceiptLine } from '@/lib/domain/receipt';
@@ -50,14 +51,7 @@ export function ReceiptScreen({ showId }: { showId: string }) {
     <Page
       title="Receipt"
       scrolls={false}
-      action={
-        <IconButton
-          label="Edit show"
-          icon="create-outline"
-          tint={colour.secondary}
-          onPress={() => router.push(editShowPage(showId))}
-        />
-      }
+      action={<EditShowButton showId={showId} />}
       footer={
         <ButtonRow weights={[1, 4]}>
           {view.show.status === 'ended' && <Button label="Reopen show" onPress={reopen} />}

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useBegin } from '@/components/deal/use-begin';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { useAsk } from '@/components/ui/Dialog';
 import { ButtonRow, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { DEAL_OPTIONS } from '@/constants/labels';
-import { editShowPage, receiptPage } from '@/constants/routes';
-import { colour, space } from '@/constants/theme';
+import { receiptPage } from '@/constants/routes';
+import { space } from '@/constants/theme';
 import { formatDay } from '@/lib/domain/days';
 import { endShow } from '@/lib/domain/edits';
 import type { Show } from '@/lib/domain/records';
@@ -20,6 +20,7 @@ import { useAppDispatch } from '@/lib/store/hooks';
 import { CapPanel } from './CapPanel';
 import { DealList } from './DealList';
 import { DraftNotices } from './DraftNotices';
+import { EditShowButton } from './EditShowButton';
 
 /** `rival` is a show that another phone started and left active. */
 export function Dashboard({ view, rival }: { view: ShowView; rival?: Show }) {
@@ -67,14 +68,7 @@ export function Dashboard({ view, rival }: { view: ShowView; rival?: Show }) {
       title={show.name}
       kind="tab"
       scrolls={false}
-      action={
-        <IconButton
-          label="Edit show"
-          icon="create-outline"
-          tint={colour.secondary}
-          onPress={() => router.push(editShowPage(show.id))}
-        />
-      }
+      action={<EditShowButton showId={show.id} />}
       footer={
         <ButtonRow weights={[5, 1, 1]}>
           {DEAL_OPTIONS.map(({ value, label }) => (

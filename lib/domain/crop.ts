@@ -10,8 +10,8 @@ export interface Rect extends Size {
 
 /** A trading card is 63 by 88 mm. */
 export const CARD_SHAPE = 63 / 88;
-export const MAX_PHOTO_EDGE = 1600;
-export const MAX_ZOOM = 8;
+const MAX_PHOTO_EDGE = 1600;
+const MAX_ZOOM = 8;
 
 /** Which part of a picture is in the crop frame. */
 export interface Framing {

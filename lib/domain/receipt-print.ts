@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { ReceiptLine } from './receipt';
 
-export const PRINT_COLUMNS = 40;
+const PRINT_COLUMNS = 40;
 export const TAG_COLUMNS = 6;
 
 /** Taller captures come out blank on phones. This many rows, with margins and a page number, stay under 4,000 px at 4× density. */

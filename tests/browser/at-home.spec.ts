@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import {
   button,
+  downloaded,
   field,
   fillCard,
   logCard,
@@ -16,12 +16,6 @@ import {
 } from '../support/browser';
 import { makeHistory } from '../support/history';
 import { inspect } from '../support/images';
-
-async function downloaded(page, name) {
-  const download = page.waitForEvent('download');
-  await tap(page, name);
-  return readFileSync(await (await download).path());
-}
 
 async function openTab(page, name) {
   await pause(page);

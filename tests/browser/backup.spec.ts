@@ -5,6 +5,7 @@ import { systemUnzip } from '../support/backup-zip';
 import {
   button,
   expectAccessible,
+  chooseFile,
   remaining,
   seed,
   storedPhotos,
@@ -15,11 +16,8 @@ import {
 } from '../support/browser';
 import { makeHistory } from '../support/history';
 
-async function pick(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Import backup');
-  await (await chooser).setFiles({ name: 'backup (1).ZIP', mimeType: 'application/octet-stream', buffer });
-}
+const pick = (page, buffer) =>
+  chooseFile(page, 'Import backup', { name: 'backup (1).ZIP', mimeType: 'application/octet-stream', buffer });
 
 async function importZip(page, buffer, answer, outcome = 'Backup imported') {
   await pick(page, buffer);

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import {
   button,
+  chooseFile,
+  downloaded,
   field,
   fillCard,
   openForm,
@@ -95,22 +96,15 @@ test('a full day with no signal: 25 deals, photos, mistakes, a restart, the rece
   }
 
   await tap(page, 'End show', 'End now', 'Share');
-  const save = async (name) => {
-    const download = page.waitForEvent('download');
-    await tap(page, name);
-    return readFileSync(await (await download).path());
-  };
-  const receipt = (await save('Share as text')).toString();
+  const receipt = (await downloaded(page, 'Share as text')).toString();
   expect(receipt).toContain('Cap $400 → $600');
   expect(receipt).toMatch(new RegExp(`NET SPENT +\\$${net}\\.00\\n-+\\n +UNDER CAP`));
   await tap(page, 'Back', 'Back', 'Settings');
-  const backup = await save('Export backup');
+  const backup = await downloaded(page, 'Export backup');
 
   const fresh = await (await browser.newContext({ baseURL })).newPage();
   await fresh.goto('/settings');
-  const chooser = fresh.waitForEvent('filechooser');
-  await tap(fresh, 'Import backup');
-  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer: backup });
+  await chooseFile(fresh, 'Import backup', { name: 'backup.zip', mimeType: 'application/zip', buffer: backup });
   await tap(fresh, 'Merge');
   await pause(fresh);
   const cardsOf = async (one) =>

@@ -1,5 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { everything, EMPTY_LEDGER, merge } from '@/lib/domain/ledger';
 import { readJournal, stepsToStore } from '@/lib/store/journal';
 
@@ -108,12 +109,24 @@ export async function logCard(page, name, price, { type = 'Buy', vendor = 'Table
   await button(page, type === 'Buy' ? 'Log buy' : 'Log sale').click();
 }
 
+/** Taps a button that opens a file picker, and picks the file. */
+export async function chooseFile(page, label, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, label);
+  await (await chooser).setFiles(file);
+}
+
+/** Taps a button that downloads a file, and resolves to its bytes. */
+export async function downloaded(page, label) {
+  const download = page.waitForEvent('download');
+  await tap(page, label);
+  return readFileSync(await (await download).path());
+}
+
 /** From the Card Form to the crop frame, by the library. */
 export async function pickFile(page, buffer, name = 'card.jpg', mimeType = 'image/jpeg') {
   if (await button(page, 'Add photo').isVisible()) await tap(page, 'Add photo');
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose from library');
-  await (await chooser).setFiles({ name, mimeType, buffer });
+  await chooseFile(page, 'Choose from library', { name, mimeType, buffer });
 }
 
 export async function expectAccessible(page) {
