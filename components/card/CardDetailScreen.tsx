@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBegin } from '@/components/deal/use-begin';
 import { Photo } from '@/components/photo/Photo';
@@ -9,6 +9,7 @@ import { MissingPage } from '@/components/ui/MissingPage';
 import { Page } from '@/components/ui/Page';
 import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
+import { useLast } from '@/components/ui/use-last';
 import { useLedger } from '@/components/ui/use-ledger';
 import { describeMove } from '@/constants/labels';
 import { colour, space } from '@/constants/theme';
@@ -36,7 +37,12 @@ export function CardDetailScreen({ cardId }: { cardId: string }) {
   const money = useMoney();
   const ledger = useLedger();
   const placed = placeCard(ledger, cardId);
-  if (!placed) return <MissingPage thing="card" />;
+  const wasHere = useLast(placed?.card) !== undefined;
+  const deleted = wasHere && !placed;
+  useEffect(() => {
+    if (deleted) goBack();
+  }, [deleted]);
+  if (!placed) return deleted ? null : <MissingPage thing="card" />;
 
   const { card, deal, show } = placed;
   const wish = findLive(ledger, 'wishlistItems', card.wishlistItemId);
@@ -53,7 +59,6 @@ export function CardDetailScreen({ cardId }: { cardId: string }) {
       : { title: `Delete ${card.name}?`, answers: ['Delete card'] };
     if (!(await ask(question))) return;
     dispatch(change((current, { now }) => deleteCard(current, card, now), last ? 'Deal deleted' : 'Card deleted'));
-    goBack();
   };
 
   return (
@@ -96,5 +101,5 @@ const styles = StyleSheet.create({
   photo: { alignSelf: 'center', width: 200 },
   facts: { gap: space.medium },
   fact: { alignItems: 'flex-start', gap: space.gutter },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

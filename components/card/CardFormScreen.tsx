@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { EffectLine } from '@/components/deal/EffectLine';
 import { GoneDraft } from '@/components/deal/GoneDraft';
 import { useDraft } from '@/components/deal/use-draft';
@@ -102,5 +102,6 @@ function CardForm({ draft, entry }: { draft: Draft; entry: Entry }) {
 export function CardFormScreen({ draftId }: { draftId: string }) {
   const stored = useDraft(draftId);
   const draft = useLast(stored?.open && stored);
-  return draft?.open ? <CardForm draft={draft} entry={draft.open.entry} /> : <GoneDraft />;
+  if (draft?.open) return <CardForm draft={draft} entry={draft.open.entry} />;
+  return stored ? <Redirect href={dealPage(draftId)} /> : <GoneDraft />;
 }

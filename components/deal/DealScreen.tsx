@@ -85,7 +85,7 @@ function DealForm({ stored, showProblems }: { stored: Draft; showProblems: boole
       return;
     dispatch(change((ledger, { now }) => deleteDeal(ledger, logged, now), 'Deal deleted'));
     dispatch(discardDraft(id));
-    leave(() => router.dismissAll());
+    leave();
   };
   const remove = async (entry: Entry) => {
     if (logged && cards.length === 1) return removeDeal();

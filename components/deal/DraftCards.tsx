@@ -43,7 +43,7 @@ export function DraftCards({ draft, onAdd, onOpen, onRemove }: Props) {
               lead={<Photo path={entry.photoPath} />}
               title={entry.name}
               detail={describeCondition(entry)}
-              amount={entry.price.trim() ? money(prices[index] ?? 0) : '–'}
+              amount={entry.price.trim() || prices[index] ? money(prices[index] ?? 0) : '–'}
               onPress={() => onOpen(entry)}
               action={
                 <IconButton

@@ -1,14 +1,17 @@
 import { Text } from '@/components/ui/Text';
 import { useLedger } from '@/components/ui/use-ledger';
+import { endedPrefix } from '@/constants/labels';
 import { colour } from '@/constants/theme';
 import type { Draft } from '@/lib/domain/draft';
 import { draftEffect } from '@/lib/domain/draft-save';
+import { findLive } from '@/lib/domain/ledger';
 import { useMoney, useNotation } from '@/lib/store/hooks';
 
 /** What saving would do to the cap, kept up as amounts are typed. */
 export function EffectLine({ draft }: { draft: Draft }) {
   const money = useMoney();
-  const effect = draftEffect(useLedger(), draft, useNotation());
+  const ledger = useLedger();
+  const effect = draftEffect(ledger, draft, useNotation());
   if (!effect)
     return (
       <Text variant="strong" tint={colour.bad} centred>
@@ -24,6 +27,7 @@ export function EffectLine({ draft }: { draft: Draft }) {
   const text = !cap ? net : draft.scope === 'new' ? cap : `${net}, ${cap.replace('Leaves', 'leaves')}`;
   return (
     <Text variant="amount" testID="effect" aria-live="polite" tint={over ? colour.bad : colour.secondary} centred>
+      {draft.scope === 'new' && endedPrefix(findLive(ledger, 'shows', draft.showId))}
       {text}
     </Text>
   );

@@ -64,5 +64,5 @@ export function HistoryScreen() {
 
 const styles = StyleSheet.create({
   summary: { marginBottom: space.small },
-  total: { fontSize: 34, fontVariant: ['tabular-nums'] },
+  total: { fontSize: 30, fontVariant: ['tabular-nums'] },
 });

@@ -16,6 +16,7 @@ import type { Show } from '@/lib/domain/records';
 import type { ShowView } from '@/lib/domain/show-view';
 import { counted } from '@/lib/domain/text';
 import { change } from '@/lib/store/changes';
+import { unfinishedDrafts } from '@/lib/store/drafts';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { CapPanel } from './CapPanel';
 import { DealList } from './DealList';
@@ -30,14 +31,11 @@ export function Dashboard({ view, rival }: { view: ShowView; rival?: Show }) {
   const { show } = view;
 
   const end = async (ended: Show) => {
-    if (
-      !(await ask({
-        title: `End ${ended.name}?`,
-        message: 'You get its receipt, and can reopen it from History.',
-        answers: ['End now'],
-      }))
-    )
-      return;
+    const unfinished = dispatch((_, getState) => unfinishedDrafts(getState())).some(
+      (draft) => draft.showId === ended.id,
+    );
+    const message = `${unfinished ? 'An unfinished deal is not counted yet. ' : ''}You get the receipt, and can reopen the show from History.`;
+    if (!(await ask({ title: `End ${ended.name}?`, message, answers: ['End now'] }))) return;
     dispatch(change((_, { now }) => endShow(ended, now)));
     router.push(receiptPage(ended.id));
   };

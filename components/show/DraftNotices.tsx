@@ -4,25 +4,32 @@ import { Button } from '@/components/ui/Button';
 import { useAsk } from '@/components/ui/Dialog';
 import { ButtonRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { useVisible } from '@/components/ui/use-ledger';
-import { dealTitle } from '@/constants/labels';
+import { useLedger, useVisible } from '@/components/ui/use-ledger';
+import { dealTitle, endedPrefix } from '@/constants/labels';
 import { resumePage } from '@/constants/routes';
 import { leaveCardForm, type Draft } from '@/lib/domain/draft';
+import { findLive, type Ledger } from '@/lib/domain/ledger';
 import { discardDraft, unfinishedDrafts } from '@/lib/store/drafts';
 import { useAppDispatch } from '@/lib/store/hooks';
 
-function summary(draft: Draft): string {
+const MOST_NAMES = 3;
+
+function summary(ledger: Ledger, draft: Draft): string {
   const names = leaveCardForm(draft).cards.flatMap(({ name }) => name.trim() || []);
-  return `${dealTitle(draft)}${names.length ? `: ${names.slice(0, 3).join(', ').slice(0, 120)}` : ''}. Not counted yet.`;
+  const cards = names.length
+    ? `: ${names.slice(0, MOST_NAMES).join(', ')}${names.length > MOST_NAMES ? ' and more' : ''}`
+    : '';
+  return `${endedPrefix(findLive(ledger, 'shows', draft.showId))}${dealTitle(draft)}${cards}. Not counted yet.`;
 }
 
 export function DraftNotices() {
   const dispatch = useAppDispatch();
   const ask = useAsk();
+  const ledger = useLedger();
   const drafts = useVisible(unfinishedDrafts, shallowEqual);
 
   const discard = async (draft: Draft) => {
-    if (await ask({ title: 'Discard what you typed?', message: summary(draft), answers: ['Discard now'] }))
+    if (await ask({ title: 'Discard what you typed?', message: summary(ledger, draft), answers: ['Discard now'] }))
       dispatch(discardDraft(draft.id));
   };
   return drafts.map((draft) => (
@@ -31,7 +38,7 @@ export function DraftNotices() {
       role="status"
       icon="create-outline"
       title={draft.scope === 'new' ? 'Unfinished deal' : 'Unfinished edit'}
-      message={summary(draft)}
+      message={summary(ledger, draft)}
     >
       <ButtonRow>
         <Button label="Discard" onPress={() => discard(draft)} />

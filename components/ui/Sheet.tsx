@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, radius, size, space } from '@/constants/theme';
@@ -25,6 +26,13 @@ const WINDOW_FOCUS_MS = Platform.OS === 'android' ? 100 : 0;
 /** Rises from the bottom, where a thumb can reach it. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, hideClose, onShown, footer, children }: Props) {
   const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  // A browser's Back changes the page under a sheet.
+  useEffect(() => {
+    if (pathname !== openedOn) onClose();
+  }, [pathname, openedOn, onClose]);
+
   return (
     <Modal
       transparent
@@ -85,6 +93,6 @@ const styles = StyleSheet.create({
     backgroundColor: colour.line,
   },
   content: { gap: space.medium, paddingHorizontal: space.gutter },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   footer: { gap: space.small, paddingHorizontal: space.gutter, paddingTop: space.gutter },
 });

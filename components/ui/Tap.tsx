@@ -22,9 +22,18 @@ export function Tap({ onPress, style, repeatable, selected, disabled, ...rest }:
       disabled={disabled}
       // Phones read the first, and browsers the second.
       {...(selected !== undefined && { accessibilityState: { selected }, 'aria-pressed': selected })}
+      // A browser presses buttons with Space, but leaves tabs, radios and switches to the page.
+      {...(rest.role && {
+        onKeyDown: (event: KeyboardEvent) => {
+          if (event.key !== ' ') return;
+          event.preventDefault();
+          onPress();
+        },
+      })}
       onPress={(event) => {
+        // A key press carries no place.
         if (repeatable) forgetTap();
-        else if (isSecondTap({ control, x: event?.nativeEvent.pageX, y: event?.nativeEvent.pageY })) return;
+        else if (isSecondTap({ control, x: event?.nativeEvent?.pageX, y: event?.nativeEvent?.pageY })) return;
         onPress();
       }}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}

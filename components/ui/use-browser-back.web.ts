@@ -9,6 +9,8 @@ let guard: { pathname: string; onBack: () => void } | undefined;
 addEventListener('popstate', (event) => {
   if (!guard || location.pathname === guard.pathname) return;
   event.stopImmediatePropagation();
+  // Forward leads to a page under this one's path, which the user has since closed.
+  if (location.pathname.startsWith(`${guard.pathname}/`)) return history.back();
   history.forward();
   guard.onBack();
 });

@@ -13,7 +13,13 @@ export function checkEntry(entry: Entry, type: DealType, notation: Notation) {
 export function checkDeal(typed: Draft, notation: Notation) {
   const draft = leaveCardForm(typed);
   const amount = amountField(MAX_DEAL_CENTS, notation, { value: 0 });
-  const unfinished = draft.cards.find((card) => !checkEntry(directed(card, draft.type), draft.type, notation).values);
+  const traded = draft.type === 'trade';
+  // A deal total gives a price to the cards that have none.
+  const priced = (card: Entry) =>
+    !traded && draft.total?.trim() && !card.price.trim() ? { ...card, price: '0' } : card;
+  const unfinished = draft.cards.find(
+    (card) => !checkEntry(directed(priced(card), draft.type), draft.type, notation).values,
+  );
   const tooDear = pricesOf(draft, notation).some((cents) => cents > MAX_PRICE_CENTS);
   const form = z.object({
     vendor: vendorField,
@@ -26,6 +32,5 @@ export function checkDeal(typed: Draft, notation: Notation) {
     ),
     cash: amount,
   });
-  const traded = draft.type === 'trade';
   return checkForm(form, { ...draft, total: traded ? '' : (draft.total ?? ''), cash: traded ? draft.cash : '' });
 }

@@ -157,8 +157,8 @@ export function removeEntry(draft: Draft, id: string, notation: Notation): Draft
 }
 
 /** Whether the Card Form holds a new card that nothing has been put into. */
-export function entryBlank(draft: Draft): boolean {
-  return draft.open?.entry.name === '' && !entryChanged(draft);
+export function entryBlank({ open }: Draft): boolean {
+  return open !== undefined && canonical(open.entry) === canonical(blankEntry(open.entry.id, open.entry.direction));
 }
 
 /** The deal as New Deal shows it. A card left on the Card Form joins it, unless it is blank. */
@@ -172,7 +172,7 @@ export function entryChanged({ open }: Draft): boolean {
 
 /** Whether discarding the draft would lose work. For a new deal, a vendor or type alone is not worth a question. */
 export function holdsWork(draft: Draft): boolean {
-  if (entryChanged(draft)) return true;
+  if (entryChanged(draft) && !entryBlank(draft)) return true;
   if (draft.scope === 'new') return draft.cards.length > 0 || draft.cash.trim() !== '';
   const summary = ({ type, vendor, cash, cashDirection, total, cards }: Terms) =>
     JSON.stringify([type, vendor, cash, cashDirection, total, cards.map(canonical)]);
