@@ -60,9 +60,7 @@ export function Sheet({ title, onClose, hideClose, onShown, footer, children }: 
           aria-hidden
           tabIndex={-1}
           style={styles.outside}
-          onPress={({ nativeEvent }) =>
-            isSecondTap({ control: title, x: nativeEvent.pageX, y: nativeEvent.pageY }) || onClose()
-          }
+          onPress={(event) => isSecondTap(title, event) || onClose()}
         />
       </KeyboardShrink>
     </Modal>

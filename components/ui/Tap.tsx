@@ -31,9 +31,8 @@ export function Tap({ onPress, style, repeatable, selected, disabled, ...rest }:
         },
       })}
       onPress={(event) => {
-        // A key press carries no place.
         if (repeatable) forgetTap();
-        else if (isSecondTap({ control, x: event?.nativeEvent?.pageX, y: event?.nativeEvent?.pageY })) return;
+        else if (isSecondTap(control, event)) return;
         onPress();
       }}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}

@@ -1,26 +1,24 @@
+import type { GestureResponderEvent } from 'react-native';
+
 const WINDOW_MS = 400;
 const REACH = 24;
 
-interface Tap {
-  control: string;
-  /** Absent for a keyboard or a screen reader. */
-  x?: number;
-  y?: number;
-}
-
-let last: (Tap & { at: number }) | undefined;
+/** A press by a keyboard or a screen reader has no place. */
+let last: { control: string; at: number; x?: number; y?: number } | undefined;
 
 /**
- * Whether a tap is the second half of a double tap. It goes by place, not only by control,
- * because the first tap may have put another page's button under the thumb.
+ * Whether a press is the second half of a double tap. It goes by place, not only by control, because the first tap
+ * may have put another page's button under the thumb. It goes by when the finger lifted, because a slow phone
+ * handles the second tap late.
  */
-export function isSecondTap(tap: Tap): boolean {
-  const at = performance.now();
-  if (last && at - last.at < WINDOW_MS) {
-    const near = tap.x && tap.y && last.x && last.y && Math.hypot(tap.x - last.x, tap.y - last.y) < REACH;
-    if (near || tap.control === last.control) return true;
+export function isSecondTap(control: string, event?: Partial<GestureResponderEvent>): boolean {
+  const { pageX: x, pageY: y, timestamp } = event?.nativeEvent ?? {};
+  const at = timestamp ?? event?.timeStamp ?? performance.now();
+  if (last && Math.abs(at - last.at) < WINDOW_MS) {
+    const near = x && y && last.x && last.y && Math.hypot(x - last.x, y - last.y) < REACH;
+    if (near || control === last.control) return true;
   }
-  last = { ...tap, at };
+  last = { control, at, x, y };
   return false;
 }
 

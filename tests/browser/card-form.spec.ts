@@ -7,6 +7,7 @@ import {
   openForm,
   radio,
   remaining,
+  restart,
   startShow,
   storedRecords,
   tap,
@@ -123,7 +124,7 @@ test('a draft survives a restart, counts for nothing, and is resumed or discarde
   for (const name of ['Mew', 'Abra']) {
     await openForm(page);
     await fillCard(page, name, '40');
-    await page.reload();
+    await restart(page);
     await expect(field(page, 'Card name')).toHaveValue(name);
     await page.goto('/');
     await expect(remaining(page)).toHaveText('$100');

@@ -9,6 +9,7 @@ import {
   putValues,
   radio,
   remaining,
+  restart,
   seed,
   startShow,
   storedRecords,
@@ -42,7 +43,7 @@ test('the cap counts down, warns, recovers, and is there after a restart', async
   await logCard(page, 'Pikachu', '40', { type: 'Sell' });
   await expect(remaining(page)).toHaveText('$10');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await page.reload();
+  await restart(page);
   await expect(remaining(page)).toHaveText('$10');
 });
 
@@ -280,14 +281,14 @@ test('two tabs see each other’s deals, and neither overwrites the other', asyn
   await expect(remaining(page)).toHaveText('$150');
   await logCard(page, 'Abra', '5');
   await expect(remaining(other)).toHaveText('$145');
-  await other.reload();
+  await restart(other);
   await expect(remaining(other)).toHaveText('$145');
 });
 
 test('an unreadable value and a failed write are both reported, and nothing is lost', async ({ page }) => {
   await startShow(page, '200');
   await putValues(page, [['save/damaged', '{"vers']]);
-  await page.reload();
+  await restart(page);
   await expect(page.getByRole('alert')).toContainText('could not be read');
   await tap(page, 'Got it');
 
@@ -302,7 +303,7 @@ test('an unreadable value and a failed write are both reported, and nothing is l
   await expect(page.getByRole('alert')).toContainText('Not saved yet');
   await page.evaluate(() => void window.freeSpace());
   await expect(page.getByRole('alert')).toHaveCount(0, { timeout: 30_000 });
-  await page.reload();
+  await restart(page);
   await expect(remaining(page)).toHaveText('$150');
   expect((await storedValues(page)).get('save/damaged')).toBe('{"vers');
 });

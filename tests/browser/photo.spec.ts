@@ -6,6 +6,7 @@ import {
   openForm,
   pickFile,
   remaining,
+  restart,
   startShow,
   storedPhotos,
   storedRecords,
@@ -120,7 +121,7 @@ test.describe('with the camera allowed', () => {
 
     await tap(page, 'Log buy');
     await expect(remaining(page)).toHaveText('$150');
-    await page.reload();
+    await restart(page);
     await tap(page, /^Charizard/);
     await expect(page.getByRole('img', { name: 'Photo of Charizard' })).toHaveJSProperty('naturalHeight', height);
     expect([...(await storedPhotos(page)).keys()]).toEqual([(await storedRecords(page)).cards[0].photoPath]);

@@ -14,6 +14,12 @@ export const remaining = (page) => page.getByTestId('remaining');
 /** Longer than the double-tap guard, for a test that means two taps on one spot. */
 export const pause = (page) => page.waitForTimeout(450);
 
+/** Reloads as a person would, a moment after their last action. */
+export async function restart(page) {
+  await pause(page);
+  await page.reload();
+}
+
 export async function tap(page, ...names) {
   for (const name of names) {
     await pause(page);
