@@ -17,6 +17,7 @@ import { formatDay } from '@/lib/domain/days';
 import { deleteCard, isLastCard } from '@/lib/domain/edits';
 import { findLive } from '@/lib/domain/ledger';
 import { placeCard } from '@/lib/domain/show-view';
+import { netTradeCash } from '@/lib/domain/totals';
 import { change } from '@/lib/store/changes';
 import { useAppDispatch, useMoney } from '@/lib/store/hooks';
 import { ConditionText } from './ConditionText';
@@ -46,7 +47,7 @@ export function CardDetailScreen({ cardId }: { cardId: string }) {
 
   const { card, deal, show } = placed;
   const wish = findLive(ledger, 'wishlistItems', card.wishlistItemId);
-  const cashCents = deal.tradeCashPaidCents - deal.tradeCashReceivedCents;
+  const cashCents = netTradeCash(deal);
 
   const remove = async () => {
     const last = isLastCard(ledger, card);

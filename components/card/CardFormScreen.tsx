@@ -12,15 +12,7 @@ import { useLast } from '@/components/ui/use-last';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { dealTitle } from '@/constants/labels';
 import { dealPage } from '@/constants/routes';
-import {
-  dropEntry,
-  entryBlank,
-  entryChanged,
-  keepEntry,
-  leaveCardForm,
-  type Draft,
-  type Entry,
-} from '@/lib/domain/draft';
+import { dropEntry, entryBlank, entryChanged, leaveCardForm, type Draft, type Entry } from '@/lib/domain/draft';
 import { checkDeal, checkEntry } from '@/lib/domain/draft-check';
 import { MAX_PRICE_CENTS } from '@/lib/domain/limits';
 import { readAmount } from '@/lib/domain/money';
@@ -64,7 +56,6 @@ function CardForm({ draft, entry }: { draft: Draft; entry: Entry }) {
   };
   const addAnother = () => {
     if (!problems.attempt()) return;
-    dispatch(updateDraft(id, keepEntry));
     dispatch(beginCard(id, { direction: entry.direction }));
   };
 

@@ -49,20 +49,21 @@ function DealForm({ stored, showProblems }: { stored: Draft; showProblems: boole
   const draft = leaveCardForm(stored);
   const { id, cards } = draft;
   const logged = findLive(useLedger(), 'deals', draft.scope === 'new' ? undefined : draft.dealId);
-  const problems = useProblems(checkDeal(draft, notation), showProblems);
+  const checked = checkDeal(draft, notation);
+  const problems = useProblems(checked, showProblems);
   const leave = useLeaveGuard(holdsWork(stored), logged ? 'Discard your changes?' : 'Discard this deal?', () =>
     dispatch(discardDraft(id)),
   );
   const saveDeal = useSaveDeal(leave);
+  const ownTotal = amountText(sum(pricesOf({ ...draft, total: undefined }, notation)));
 
   const update: (edit: Parameters<typeof updateDraft>[1]) => void = (edit) =>
     dispatch(updateDraft(id, (current, notation) => edit(leaveCardForm(current), notation)));
   const set = (changes: Partial<Terms>) => update((current) => ({ ...current, ...changes }));
-  const totalIsValid = () => !checkDeal(draft, notation).problems.total || void problems.attempt();
+  const totalIsValid = () => !checked.problems.total || void problems.attempt();
 
   const add = (direction?: Direction) => {
     if (!totalIsValid()) return;
-    set({});
     dispatch(beginCard(id, { direction }));
     router.push(cardFormPage(id));
   };
@@ -95,7 +96,6 @@ function DealForm({ stored, showProblems }: { stored: Draft; showProblems: boole
   };
   const save = () => {
     if (!problems.attempt()) return;
-    set({});
     void saveDeal(draft);
   };
 
@@ -117,7 +117,7 @@ function DealForm({ stored, showProblems }: { stored: Draft; showProblems: boole
         autoFocus={draft.vendor === ''}
         value={draft.vendor}
         onChangeText={(vendor) => set({ vendor })}
-        onNext={() => (checkDeal(draft, notation).problems.vendor ? problems.attempt() : proceed())}
+        onNext={() => (checked.problems.vendor ? problems.attempt() : proceed())}
         onPick={(vendor) => {
           set({ vendor });
           proceed();
@@ -149,8 +149,8 @@ function DealForm({ stored, showProblems }: { stored: Draft; showProblems: boole
               {...problems.field('total')}
               label="Deal total"
               large
-              placeholder={amountText(sum(pricesOf({ ...draft, total: undefined }, notation)))}
-              value={draft.total ?? amountText(sum(pricesOf(draft, notation)))}
+              placeholder={ownTotal}
+              value={draft.total ?? ownTotal}
               onChangeText={(total) => set({ total })}
             />
             {cards.length > 1 && <Text variant="note">Haggled? Change the total and it is spread over the cards.</Text>}

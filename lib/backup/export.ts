@@ -1,17 +1,17 @@
 import { dayOf } from '@/lib/domain/days';
-import { everyLive, type Ledger } from '@/lib/domain/ledger';
+import { type Ledger } from '@/lib/domain/ledger';
 import type { BackupFiles, OnProgress } from '@/lib/platform/backup-types';
-import { photosIn } from '@/lib/store/photos';
+import { livePhotos } from '@/lib/store/photos';
 import type { Thunk } from '@/lib/store/store';
+import { breathe } from '@/lib/platform/idle';
 import { DATA_FILE } from './format';
-import { breathe } from './progress';
 import { writeData } from './write-data';
 
 /** What goes into the zip: data.json, and the paths of the live cards' photos. */
 export function contentsOf(ledger: Ledger, now: number) {
   return {
     file: { path: DATA_FILE, text: writeData(ledger, now) },
-    photoPaths: [...new Set(photosIn({ cards: everyLive(ledger, 'cards') }))],
+    photoPaths: [...new Set(livePhotos(ledger))],
   };
 }
 

@@ -1,9 +1,9 @@
-import { everyLive, find } from '@/lib/domain/ledger';
+import { find } from '@/lib/domain/ledger';
 import type { Card, RecordSet } from '@/lib/domain/records';
 import { supersedes } from '@/lib/domain/versions';
 import type { BackupFiles, OnProgress } from '@/lib/platform/backup-types';
 import { absorb, withdrawUndo } from '@/lib/store/changes';
-import { photosIn, releasePhotos } from '@/lib/store/photos';
+import { livePhotos, releasePhotos } from '@/lib/store/photos';
 import { photosArrived, storageChanged } from '@/lib/store/slices';
 import type { Thunk } from '@/lib/store/store';
 import type { Backup } from './open';
@@ -57,11 +57,11 @@ export const importBackup =
       const changed = await dispatch(mode === 'Replace' ? replaceWith(files, records, rest) : absorb(records, rest));
       dispatch(withdrawUndo());
       const { ledger: after } = getState();
-      const shown = new Set(photosIn({ cards: everyLive(after, 'cards') }));
+      const shown = new Set(livePhotos(after));
       return { records: changed, photos: written.filter((path) => shown.has(path)).length };
     } finally {
       dispatch(storageChanged({ importing: false }));
       dispatch(photosArrived());
-      await dispatch(releasePhotos([...written, ...photosIn({ cards: everyLive(ledger, 'cards') })]));
+      await dispatch(releasePhotos([...written, ...livePhotos(ledger)]));
     }
   };

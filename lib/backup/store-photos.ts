@@ -1,10 +1,10 @@
 import { listOf, type Card, type RecordSet } from '@/lib/domain/records';
 import { revise } from '@/lib/domain/versions';
 import type { OnProgress } from '@/lib/platform/backup-types';
-import { photosIn } from '@/lib/store/photos';
+import { photoPathOf, photosIn } from '@/lib/store/photos';
 import type { Device } from '@/lib/platform/types';
+import { breathe } from '@/lib/platform/idle';
 import type { Backup } from './open';
-import { breathe } from './progress';
 
 function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
   if (a.length !== b.length) return false;
@@ -30,7 +30,7 @@ export async function storePhotos(
 
   for (const [index, path] of [...backup.photos].entries()) {
     const [bytes, held] = [await backup.takePhoto(path), await photos.read(path)];
-    if (held && needed.has(path) && !sameBytes(held, bytes)) renamed.set(path, `photos/${newId()}.jpg`);
+    if (held && needed.has(path) && !sameBytes(held, bytes)) renamed.set(path, photoPathOf(newId()));
     const target = held ? renamed.get(path) : path;
     if (target) {
       written.push(target);

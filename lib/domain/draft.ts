@@ -3,6 +3,7 @@ import { MAX_DEAL_CENTS, MAX_PRICE_CENTS } from './limits';
 import { amountText, readAmount, spreadTotal, type Notation } from './money';
 import { CONDITIONS, DEAL_TYPES, photoPathSchema, type Card, type DealType, type Direction } from './records';
 import type { DealView } from './show-view';
+import { netTradeCash } from './totals';
 import { canonical } from './versions';
 
 /** A card as typed. It may be incomplete or invalid. */
@@ -78,7 +79,7 @@ function entryOf(card: Card): Entry {
 
 /** Reopens a logged deal, or with `card`, just that card on the Card Form. */
 export function draftOf(id: string, { deal, cards }: DealView, card?: Card): Draft {
-  const cashCents = deal.tradeCashPaidCents - deal.tradeCashReceivedCents;
+  const cashCents = netTradeCash(deal);
   const original: Terms = {
     type: deal.type,
     vendor: deal.vendor,

@@ -26,6 +26,11 @@ export function dealTotals(deal: Terms, cards: readonly Priced[]): Totals {
   return totals(moved(1) + deal.tradeCashPaidCents, moved(-1) + deal.tradeCashReceivedCents);
 }
 
+/** Positive when the cash was paid. */
+export function netTradeCash(deal: Terms): number {
+  return deal.tradeCashPaidCents - deal.tradeCashReceivedCents;
+}
+
 export function addTotals(parts: readonly Totals[]): Totals {
   return totals(sum(parts.map((part) => part.spentCents)), sum(parts.map((part) => part.receivedCents)));
 }

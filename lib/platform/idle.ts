@@ -12,3 +12,8 @@ export function inIdleTime(steps: Iterator<unknown>): () => void {
   let timer = setTimeout(slice, START_AFTER_MS);
   return () => clearTimeout(timer);
 }
+
+/** Lets the screen draw and take taps in the middle of long work. */
+export function breathe(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

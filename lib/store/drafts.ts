@@ -3,6 +3,7 @@ import {
   draftOf,
   editEntry,
   holdsWork,
+  leaveCardForm,
   newDraft,
   openEntry,
   photosOf,
@@ -19,7 +20,7 @@ import type { Card, Deal, DealType, Direction } from '@/lib/domain/records';
 import { symbolOf } from '@/lib/domain/settings';
 import { viewDeal, viewShowById } from '@/lib/domain/show-view';
 import { change } from './changes';
-import { releasePhotos } from './photos';
+import { photoPathOf, releasePhotos } from './photos';
 import { draftRemoved, draftSet, type State } from './slices';
 import type { Thunk } from './store';
 import { encode } from './stored-value';
@@ -95,13 +96,13 @@ export const beginEdit =
     return unfinished?.id ?? (view && dispatch(putDraft(draftOf(newId(), view, card))));
   };
 
-/** Puts a new card on the Card Form. */
+/** Puts a new card on the Card Form. The one that was there joins the deal, unless it is blank. */
 export const beginCard =
   (id: string, { direction, fill }: { direction?: Direction; fill?: Partial<Entry> } = {}): Thunk =>
   (dispatch, _getState, { newId }) =>
     dispatch(
       updateDraft(id, (draft, notation) =>
-        openEntry(settleTotal(draft, notation), {
+        openEntry(settleTotal(leaveCardForm(draft), notation), {
           ...blankEntry(newId(), direction ?? usualDirection(draft.type)),
           ...fill,
         }),
@@ -114,7 +115,7 @@ export const typeCard = (id: string, changes: Partial<Entry>) => updateDraft(id,
 export const attachPhoto =
   (id: string, temporaryUri: string): Thunk<Promise<void>> =>
   async (dispatch, _getState, { photos, newId }) => {
-    const photoPath = `photos/${newId()}.jpg`;
+    const photoPath = photoPathOf(newId());
     await photos.adopt(photoPath, temporaryUri);
     dispatch(typeCard(id, { photoPath }));
     await dispatch(releasePhotos([photoPath]));

@@ -1,4 +1,5 @@
 import { EMPTY_LEDGER, everything, merge } from '@/lib/domain/ledger';
+import { sum } from '@/lib/domain/money';
 import { joinSets, recordSetSchema, sizeOf, type RecordSet } from '@/lib/domain/records';
 import type { Device, Disk } from '@/lib/platform/types';
 import { groupByShow, MAX_VALUE_LENGTH, splitToFit } from './pages';
@@ -94,7 +95,7 @@ export async function tidyJournal({ disk, newId }: Device, { sizes, abandoned }:
   if (abandoned.pages.length) await disk.remove(abandoned.pages);
   if (abandoned.markers.length) await disk.remove(abandoned.markers);
 
-  const versionCount = [...sizes.values()].reduce((total, size) => total + size, 0);
+  const versionCount = sum([...sizes.values()]);
   const bloated = versionCount > recordCount * MOST_VERSIONS_PER_RECORD + MOST_LOOSE_SAVES;
   const keys = [...sizes.keys()].filter((key) => bloated || isSave(key));
   if (!bloated && keys.length < MOST_LOOSE_SAVES) return;

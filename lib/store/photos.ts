@@ -1,5 +1,5 @@
 import { photosOf } from '@/lib/domain/draft';
-import { where } from '@/lib/domain/ledger';
+import { everyLive, where, type Ledger } from '@/lib/domain/ledger';
 import type { RecordSet } from '@/lib/domain/records';
 import type { State } from './slices';
 import type { Thunk } from './store';
@@ -8,11 +8,17 @@ export function photosIn({ cards = [] }: RecordSet): string[] {
   return cards.flatMap((card) => (card.deleted ? [] : (card.photoPath ?? [])));
 }
 
+export const livePhotos = (ledger: Ledger) => photosIn({ cards: everyLive(ledger, 'cards') });
+
+export const hasLiveCard = (ledger: Ledger, path: string) => where(ledger, 'cards', 'photoPath', path).length > 0;
+
+export const photoPathOf = (id: string) => `photos/${id}.jpg`;
+
 /** An import stores photos before their cards, so nothing is free while one runs. */
 function inUse({ ledger, drafts, undo, storage }: State, path: string): boolean {
   return (
     storage.importing ||
-    where(ledger, 'cards', 'photoPath', path).length > 0 ||
+    hasLiveCard(ledger, path) ||
     Object.values(drafts).some((draft) => photosOf(draft).includes(path)) ||
     (undo !== null && photosIn(undo.prior).includes(path))
   );

@@ -1,3 +1,5 @@
+import { breathe } from '@/lib/platform/idle';
+
 const STEPS_AT_ONCE = 500;
 
 /** Returns a function to tell the work done so far. Now and then it waits a turn, so that taps get through. */
@@ -7,6 +9,6 @@ export function createPace() {
     steps += done;
     if (steps < STEPS_AT_ONCE) return undefined;
     steps = 0;
-    return new Promise((resolve) => setTimeout(resolve, 0));
+    return breathe();
   };
 }

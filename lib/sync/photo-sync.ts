@@ -1,18 +1,16 @@
 import * as z from 'zod/mini';
-import { where } from '@/lib/domain/ledger';
-import { photosArrived, type State } from '@/lib/store/slices';
+import { hasLiveCard } from '@/lib/store/photos';
+import { photosArrived } from '@/lib/store/slices';
 import type { Thunk } from '@/lib/store/store';
 import { encode, readValues } from '@/lib/store/stored-value';
 import type { Progress } from '@/lib/store/sync-slice';
 import type { SyncStore } from './sync-store';
 
-const isLive = ({ ledger }: State, path: string) => where(ledger, 'cards', 'photoPath', path).length > 0;
-
 export const uploadPhotos =
   (cloud: SyncStore): Thunk<Promise<void>> =>
   async (_dispatch, getState, { photos }) => {
     for (const path of await photos.list()) {
-      const bytes = isLive(getState(), path) && !cloud.holdsPhoto(path) && (await photos.read(path));
+      const bytes = hasLiveCard(getState().ledger, path) && !cloud.holdsPhoto(path) && (await photos.read(path));
       if (bytes) await cloud.putPhoto(path, bytes);
     }
   };
@@ -22,7 +20,7 @@ export const downloadPhotos =
   (cloud: SyncStore, onProgress: (progress: Progress) => void): Thunk<Promise<Progress>> =>
   async (dispatch, getState, { photos }) => {
     const here = new Set(await photos.list());
-    const wanted = cloud.photoPaths().filter((path) => isLive(getState(), path) && !here.has(path));
+    const wanted = cloud.photoPaths().filter((path) => hasLiveCard(getState().ledger, path) && !here.has(path));
     let done = 0;
     let late = 0;
     for (const path of wanted) {
@@ -33,7 +31,7 @@ export const downloadPhotos =
         continue;
       }
       done += 1;
-      if (!isLive(getState(), path)) continue;
+      if (!hasLiveCard(getState().ledger, path)) continue;
       await photos.write(path, bytes);
       dispatch(photosArrived());
     }
@@ -52,7 +50,7 @@ export const sweepPhotos =
     const stored = (await readValues(disk, [UNUSED_KEY], z.record(z.string(), z.number()))).get(UNUSED_KEY) ?? {};
     const unused = cloud
       .photoPaths()
-      .filter((path) => !isLive(getState(), path) && (recordsComplete || path in stored));
+      .filter((path) => !hasLiveCard(getState().ledger, path) && (recordsComplete || path in stored));
     const watched = unused
       .sort()
       .slice(0, MOST_WATCHED)
